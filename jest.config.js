@@ -1,0 +1,23 @@
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'gifted-charts-core',
+  '@shopify/flash-list',
+  '@gorhom',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx,js}'],
+  testTimeout: 60_000,
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+};
