@@ -1,0 +1,44 @@
+import type { LocalDateTime } from '@/core/calendar';
+import { createDoseItem, hasMissedDeadline, markMissed } from '@/core/doseItem';
+import { planGeneration } from '@/core/generation';
+import type { ProtocolOverview } from '@/core/model';
+import { getNextDueItem } from '@/core/protocol';
+import { listScheduledItemsFrom } from '@/db/doseItemQueries';
+import { doseItems, protocols } from '@/db/schema';
+
+import { getProtocol, type CommandContext } from './context';
+
+/** Extends an active protocol's items. Those already 12 hours old are created as missed. */
+export function generateItems(context: CommandContext, protocol: ProtocolOverview): void {
+  if (protocol.state !== 'active') return;
+  const { db, rows, now, createId } = context;
+
+  const occupiedItems = listScheduledItemsFrom(db, protocol.id, protocol.generatedUntil);
+  const existing = {
+    hasFuturePendingItem: getNextDueItem(protocol, now.dateTime) !== undefined,
+    occupiedTimes: new Set(occupiedItems.map((item) => item.scheduledAt)),
+  };
+  const { newTimes, generatedUntil } = planGeneration(protocol, existing, now.dateTime);
+
+  const newItems = newTimes.map((scheduledAt) => {
+    const item = createDoseItem(createId(), protocol, scheduledAt);
+    return hasMissedDeadline(scheduledAt, now) ? markMissed(item) : item;
+  });
+  rows.insert(doseItems, newItems);
+  rows.update(protocols, protocol, { generatedUntil });
+}
+
+export function regenerateItems(
+  context: CommandContext,
+  protocolId: string,
+  from: LocalDateTime,
+): void {
+  const protocol = getProtocol(context, protocolId);
+  context.rows.update(protocols, protocol, { generatedUntil: from });
+  generateItems(context, { ...protocol, generatedUntil: from });
+}
+
+export function deleteFutureItems({ rows, now }: CommandContext, protocol: ProtocolOverview): void {
+  const futureItems = protocol.pendingItems.filter((item) => item.scheduledAt > now.dateTime);
+  rows.delete(doseItems, futureItems);
+}
