@@ -1,0 +1,17 @@
+export interface Listeners<Arguments extends unknown[]> {
+  subscribe(listener: (...values: Arguments) => void): () => void;
+  emit(...values: Arguments): void;
+  isEmpty(): boolean;
+}
+
+export function createListeners<Arguments extends unknown[] = []>(): Listeners<Arguments> {
+  const listeners = new Set<(...values: Arguments) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (...values) => [...listeners].forEach((listener) => listener(...values)),
+    isEmpty: () => listeners.size === 0,
+  };
+}

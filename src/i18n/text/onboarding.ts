@@ -1,0 +1,18 @@
+export const onboardingText = {
+  tagline: 'Every dose, every vial, on record.',
+  remindersFeature: 'Reminders that follow up',
+  remindersFeatureHint: 'One, three or five times, as you choose',
+  privacyFeature: 'Stays on this phone',
+  privacyFeatureHint: 'No account and no sign-up',
+  accept: 'I understand',
+  remindersTitle: 'Reminders',
+  remindersTagline: 'On time, and only for your eyes.',
+  previewLabel: 'Preview of a reminder',
+  previewTime: 'now',
+  previewName: 'Your peptide',
+  previewDose: 'Your amount',
+  followUpFeature: 'Follow-ups until you log',
+  followUpFeatureHint: 'They stop once you log or skip the dose',
+  enable: 'Turn on reminders',
+  later: 'Not now',
+};
