@@ -129,7 +129,9 @@ function createDayForecast(
  */
 export function forecastWidgetSnapshots(input: WidgetForecastInput): WidgetForecast {
   const { epochMs: nowMs, date: today, zone } = input.now;
-  const pendingItems = input.items.filter(isScheduledItem).filter((item) => item.status === 'pending');
+  const pendingItems = input.items
+    .filter(isScheduledItem)
+    .filter((item) => item.status === 'pending');
   const deadlinesById = new Map(
     pendingItems.map(({ id, scheduledAt }) => [
       id,

@@ -1,0 +1,21 @@
+export const widgetText = {
+  empty: { title: 'Add a peptide', detail: 'Your next dose and today’s plan will show here.' },
+  outOfDate: { title: 'Open Dosemark', detail: 'Open the app to bring your plan up to date.' },
+  today: 'Today',
+  nextDose: 'Next dose',
+  doseDue: 'Dose due',
+  dueYesterday: 'Due yesterday',
+  allDone: 'All done',
+  nothingLeft: 'None left',
+  noDoses: 'No doses',
+  nothingScheduled: 'Nothing is scheduled',
+  noneToday: 'No doses today',
+  next: (day: string, time: string): string => `Next: ${day}, ${time}`,
+  progress: (loggedCount: number, totalCount: number): string =>
+    `${loggedCount} of ${totalCount} logged`,
+  overflow: (hiddenCount: number): string => `+${hiddenCount} more`,
+  status: { due: 'Due', injected: 'Logged', skipped: 'Skipped', missed: 'Missed' },
+  recent: 'Recent',
+  noRecent: 'No injections logged yet',
+  adherence: '30-day adherence',
+};
