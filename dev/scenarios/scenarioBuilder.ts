@@ -9,20 +9,7 @@ import { sortByScheduledAt } from '@/core/protocol';
 import type { Database } from '@/db/database';
 import { listProtocolOverviews } from '@/db/protocolQueries';
 
-const DEFAULT_PROTOCOL_SETTINGS: Omit<ProtocolSettings, 'startAt'> = {
-  doseAmount: 250,
-  doseUnit: 'mcg',
-  scheduleType: 'everyNDays',
-  weekdays: [],
-  intervalValue: 1,
-  timesOfDay: ['08:00'],
-  cycleOnDays: null,
-  cycleOffDays: null,
-  finishAfterCount: null,
-  followUpCount: 3,
-  followUpSpacingMin: 15,
-  color: 'teal',
-};
+import { DEFAULT_PROTOCOL_SETTINGS } from './defaultProtocolSettings';
 
 const SAMPLE_SITES: Site[] = [
   'abdomenLeft',
