@@ -76,14 +76,15 @@ export function TodayWidget(props: TodayWidgetProps, environment: WidgetEnvironm
   const headlineStyle = createTextStyle(26, onHeader, 'heavy').concat(minimumScaleFactor(0.6));
 
   function renderSummary({ summary }: WidgetPlan): JSX.Element {
-    const detailStyle = createTextStyle(14, onHeader, 'bold', isLarge ? 1 : 2);
+    const detailStyle = createTextStyle(14, onHeader, 'bold', isLarge ? 1 : 2).concat(
+      minimumScaleFactor(0.85),
+      privacySensitive(summary.isDetailPrivate),
+    );
     return (
       <VStack alignment="leading" spacing={0}>
         <Text modifiers={headerCaptionStyle}>{summary.label}</Text>
         <Text modifiers={headlineStyle}>{summary.title}</Text>
-        <Text modifiers={detailStyle.concat(privacySensitive(summary.isDetailPrivate))}>
-          {summary.detail}
-        </Text>
+        <Text modifiers={detailStyle}>{summary.detail}</Text>
       </VStack>
     );
   }
@@ -195,7 +196,9 @@ export function TodayWidget(props: TodayWidgetProps, environment: WidgetEnvironm
         <ZStack modifiers={[frame({ width: 138 }), createFill(gradient)]}>
           {renderSummaryPanel(content)}
         </ZStack>
-        <ZStack modifiers={listModifiers}>{todaySection}</ZStack>
+        <ZStack modifiers={listModifiers}>
+          {rowCount > 0 ? todaySection : renderSection(recent, 3)}
+        </ZStack>
       </HStack>
     );
   }

@@ -106,17 +106,18 @@ function describeSummary(
   };
 }
 
-function describeItem(item: WidgetItem, formatter: Formatter): WidgetRow {
+function describeItem(item: WidgetItem, date: LocalDate, formatter: Formatter): WidgetRow {
   const { name, status, time } = item;
   const statusLabel = status !== 'pending' && widgetText.status[status];
-  const detail = joinDetails(formatter.formatTime(time), statusLabel);
+  const timeLabel = time < date ? formatter.formatDay(time) : formatter.formatTime(time);
+  const detail = joinDetails(timeLabel, statusLabel);
   return { name, detail, status, url: getItemUrl(item) };
 }
 
-function describeToday(items: WidgetItem[], formatter: Formatter): WidgetPlan['today'] {
+function describeToday({ date, items }: WidgetSnapshot, formatter: Formatter): WidgetPlan['today'] {
   const rows = [...items.filter(isOpen), ...items.filter((item) => !isOpen(item))]
     .slice(0, MAX_ROW_COUNT)
-    .map((item) => describeItem(item, formatter));
+    .map((item) => describeItem(item, date, formatter));
   const overflowLabels = Array.from({ length: rows.length + 1 }, (_, shownCount) =>
     shownCount < items.length ? widgetText.overflow(items.length - shownCount) : '',
   );
@@ -138,7 +139,7 @@ function describeSnapshot(snapshot: WidgetSnapshot, dayText: DayText): WidgetPla
     kind: 'plan',
     summary: describeSummary(snapshot, dayText),
     progress: describeProgress(snapshot.items),
-    today: describeToday(snapshot.items, dayText.formatter),
+    today: describeToday(snapshot, dayText.formatter),
     recent: dayText.recent,
     adherence: {
       label: widgetText.adherence,

@@ -1,12 +1,12 @@
 import { createWidget } from 'expo-widgets';
-import { Platform } from 'react-native';
 
 import { EMPTY_CONTENT } from '@/widgets/widgetContent';
 import { widgetThemes } from '@/widgets/widgetTheme';
 
 import appJson from '../../../app.json';
 import { getTodayWidgetModule } from '../../../modules/today-widget';
-import { nativeWidgetPublisher } from '../nativeWidgetPublisher';
+import { nativeWidgetPublisher as iosPublisher } from '../nativeWidgetPublisher.ts';
+import { nativeWidgetPublisher as androidPublisher } from '../nativeWidgetPublisher.android';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));
 jest.mock('../../../modules/today-widget');
@@ -14,8 +14,6 @@ jest.mock('../../../modules/today-widget');
 const [[widgetName]] = createWidget.mock.calls;
 const [{ value: iosWidget }] = createWidget.mock.results;
 const timeline = [{ startsAtMs: 1000, content: EMPTY_CONTENT }];
-
-afterEach(() => jest.restoreAllMocks());
 
 test('the iOS widget has the name and URL scheme that app.json declares', () => {
   const [, { widgets }] = appJson.expo.plugins.find((plugin) => plugin[0] === 'expo-widgets');
@@ -25,9 +23,7 @@ test('the iOS widget has the name and URL scheme that app.json declares', () => 
 });
 
 test('iOS gets each entry with its date and both themes', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-
-  await nativeWidgetPublisher.publish(timeline);
+  await iosPublisher.publish(timeline);
 
   expect(iosWidget.updateTimeline).toHaveBeenCalledWith([
     { date: new Date(1000), props: { content: EMPTY_CONTENT, themes: widgetThemes } },
@@ -35,11 +31,10 @@ test('iOS gets each entry with its date and both themes', async () => {
 });
 
 test('Android gets the timeline as JSON', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
   const publish = jest.fn();
   getTodayWidgetModule.mockReturnValue({ publish });
 
-  await nativeWidgetPublisher.publish(timeline);
+  await androidPublisher.publish(timeline);
 
   expect(JSON.parse(publish.mock.lastCall[0])).toEqual(timeline);
 });

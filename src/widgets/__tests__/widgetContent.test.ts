@@ -8,7 +8,7 @@ const now = '2027-03-01T09:00';
 const getCurrentContent = (doses, state) => buildTimeline({ now, doses, state })[0].content;
 const listStatuses = (content) => content.today.rows.map((row) => row.status);
 const listStartTimes = (timeline) =>
-  timeline.map(({ startsAtMs }) => new Date(startsAtMs).toISOString().slice(0, 16));
+  timeline.map(({ startsAtMs }) => new Date(startsAtMs).toISOString().slice(5, 16));
 
 describe('with the app closed', () => {
   const doses = {
@@ -31,7 +31,7 @@ describe('with the app closed', () => {
     const content = getContentAt(timeline, '2027-03-02T00:00');
 
     expect(content.summary.label).toBe('Due yesterday');
-    expect(listStatuses(content)).toEqual(['due', 'pending']);
+    expect(content.today.rows.map((row) => row.detail)).toEqual(['Yesterday · Due', '10:00']);
   });
 
   test('midnight relabels recent logs', () => {
@@ -61,33 +61,25 @@ describe('with the app closed', () => {
   });
 });
 
-test('entries follow the wall clock when daylight saving starts', () => {
-  const timeline = buildTimeline({
-    now: '2027-03-13T12:00',
-    doses: { '2027-03-14T02:30': 'pending' },
-  });
+test.each([
+  {
+    change: 'starts',
+    dose: '2027-03-14T02:30',
+    expectedUtcTimes: ['03-14T05:00', '03-14T07:30', '03-14T19:30', '03-15T04:00'],
+  },
+  {
+    change: 'ends',
+    dose: '2027-11-07T01:30',
+    expectedUtcTimes: ['11-07T04:00', '11-07T05:30', '11-07T17:30', '11-08T05:00'],
+  },
+])(
+  'midnight, due and missed times are right when daylight saving $change',
+  ({ dose, expectedUtcTimes }) => {
+    const timeline = buildTimeline({ now: addMinutes(dose, -720), doses: { [dose]: 'pending' } });
 
-  expect(listStartTimes(timeline).slice(1, 5)).toEqual([
-    '2027-03-14T05:00',
-    '2027-03-14T07:30',
-    '2027-03-14T19:30',
-    '2027-03-15T04:00',
-  ]);
-});
-
-test('a repeated time is due once when daylight saving ends', () => {
-  const timeline = buildTimeline({
-    now: '2027-11-06T12:00',
-    doses: { '2027-11-07T01:30': 'pending' },
-  });
-
-  expect(listStartTimes(timeline).slice(1, 5)).toEqual([
-    '2027-11-07T04:00',
-    '2027-11-07T05:30',
-    '2027-11-07T17:30',
-    '2027-11-08T05:00',
-  ]);
-});
+    expect(listStartTimes(timeline).slice(1, 5)).toEqual(expectedUtcTimes);
+  },
+);
 
 test('an hourly schedule is cut off with the out-of-date entry', () => {
   const times = Array.from({ length: 150 }, (_, index) => addMinutes(now, 60 * (index + 1)));
