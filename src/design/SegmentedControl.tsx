@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
+import { Column } from './Layout';
+import { Caption, Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radius, spacing, TOUCH_TARGET } from './tokens';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
+  isLabelShown?: boolean;
   options: readonly Value[];
   value: Value;
   getOptionLabel?: (option: Value) => string;
@@ -18,6 +20,7 @@ const TRACK_INSET = 3;
 
 export function SegmentedControl<Value extends string | number>({
   label,
+  isLabelShown,
   options,
   value,
   getOptionLabel = String,
@@ -25,25 +28,28 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Touchable
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selected]}
-        >
-          <Text
-            variant="label"
-            align="center"
-            color={option === value ? 'textPrimary' : 'textSecondary'}
+    <Column gap="xs">
+      {isLabelShown && <Caption>{label}</Caption>}
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {options.map((option) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, option === value && styles.selected]}
           >
-            {getOptionLabel(option)}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+            <Text
+              variant="label"
+              align="center"
+              color={option === value ? 'textPrimary' : 'textSecondary'}
+            >
+              {getOptionLabel(option)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Column>
   );
 }
 

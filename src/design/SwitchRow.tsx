@@ -15,6 +15,7 @@ interface SwitchRowProps {
   hint?: string;
   leading?: ReactNode;
   isOn: boolean;
+  isCompact?: boolean;
   onChange(isOn: boolean): void;
 }
 
@@ -25,6 +26,7 @@ export function SwitchRow({
   hint,
   leading,
   isOn,
+  isCompact,
   onChange,
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
@@ -32,7 +34,12 @@ export function SwitchRow({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_MS.fade }) }],
   }));
   return (
-    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={[styles.row, !isCompact && styles.padded]}
+    >
       {leading}
       <Column fills>
         <Text variant={labelVariant}>{label}</Text>
@@ -51,8 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: TOUCH_TARGET,
-    paddingVertical: spacing.md,
   },
+  padded: { paddingVertical: spacing.md },
   track: {
     width: 30 + THUMB_TRAVEL,
     padding: spacing.xxs,

@@ -29,7 +29,7 @@ export interface Formatter {
   formatDate(date: LocalDate, style?: DateStyle): string;
   /** Yesterday, Today, Tomorrow, or else the date. */
   formatDay(date: LocalDate, style?: DateStyle): string;
-  formatDayAndTime(dateTime: LocalDateTime): string;
+  formatDayAndTime(dateTime: LocalDateTime, style?: DateStyle): string;
   formatDaysAgo(date: LocalDate): string;
   formatAmount(amount: number): string;
   formatDose(amount: number, unit: DoseUnit): string;
@@ -87,7 +87,7 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
     formatDate,
     formatDay,
     formatAmount,
-    formatDayAndTime: (dateTime) => `${formatDay(dateTime)}, ${formatTime(dateTime)}`,
+    formatDayAndTime: (dateTime, style) => `${formatDay(dateTime, style)}, ${formatTime(dateTime)}`,
     formatDaysAgo: (date) =>
       dayNames[date.slice(0, 10)] ?? commonText.daysAgo(countDaysBetween(date, today)),
     formatDose: (amount, unit) => `${formatAmount(amount)}${NO_BREAK_SPACE}${unit}`,

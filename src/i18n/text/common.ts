@@ -24,7 +24,6 @@ export const commonText = {
   days: 'days',
   hours: 'hours',
   minutes: 'minutes',
-  doses: 'doses',
   tabs: { index: 'Today', peptides: 'Peptides', history: 'History', progress: 'Progress' },
   discard: {
     title: 'Discard your changes?',

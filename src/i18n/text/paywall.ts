@@ -22,6 +22,7 @@ export const paywallText = {
   loadFailed: 'Prices couldn’t be loaded',
   loadFailedHint: 'The store didn’t answer. Check your connection.',
   retry: 'Retry',
+  waiting: 'Waiting for the store',
   renews: (period: BillingPeriod): string =>
     `Renews every ${describePeriod(period)} until cancelled`,
   payOnce: 'Pay once',
@@ -40,9 +41,7 @@ export const paywallText = {
     nothingToRestore: 'No Pro purchase was found for this store account.',
     restoreFailed: 'The store couldn’t be reached. Please try again.',
   },
-  unlockedTitle: 'Pro is on',
-  unlockedHint: 'Thank you for supporting Dosemark',
-  alreadyProTitle: 'You already have Pro',
-  alreadyProHint: 'Everything is unlocked on this phone',
+  unlocked: { title: 'Pro is on', subtitle: 'Thank you for supporting Dosemark' },
+  alreadyPro: { title: 'You already have Pro', subtitle: 'Everything is unlocked on this phone' },
   continue: 'Continue',
 };

@@ -1,8 +1,6 @@
 import type { AchievementId } from '@/core/achievements';
 import { MONTHLY_ON_TIME_COUNT, WEEKLY_ADHERENCE_PERCENT } from '@/core/challenges';
 
-import { pluralize } from './grammar';
-
 export const progressText = {
   level: (level: number): string => `Level ${level}`,
   xp: (xp: string): string => `${xp} XP`,
@@ -33,10 +31,9 @@ export const progressText = {
   sites: {
     title: 'Injection sites',
     empty: 'Sites you add to your entries are counted here.',
-    regions: { arm: 'Arm', abdomen: 'Abdomen', thigh: 'Thigh', glute: 'Glute' },
+    regions: { arm: 'Arm', abdomen: 'Abdomen', thigh: 'Thigh', glute: 'Glute', other: 'Other' },
     left: 'Left',
     right: 'Right',
-    use: (site: string, count: number): string => `${site}: ${count}`,
   },
   challenges: {
     title: 'Challenges',
@@ -68,6 +65,6 @@ export const progressText = {
     achievement: 'Achievement unlocked',
     level: 'Level up',
     challenge: 'Challenge complete',
-    more: (count: number): string => pluralize(count, 'more milestone'),
+    more: (count: number): string => `and ${count} more`,
   },
 };

@@ -20,7 +20,7 @@ export const protocolText = {
   backOn: (date: string): string => `Back on ${date}`,
   pausedSince: (date: string): string => `Paused since ${date}`,
   injections: (count: number): string => pluralize(count, 'injection'),
-  ended: (date: string): string => `ended ${date}`,
+  past: 'Past',
   schedule: {
     daily: 'daily',
     timesADay: (count: number): string => (count === 2 ? 'twice a day' : `${count} times a day`),
@@ -47,8 +47,6 @@ export const protocolText = {
       gh: 'Growth hormone',
       other: 'Other',
     } satisfies Record<PeptideCategory, string>,
-    limitTitle: 'The free plan tracks one peptide',
-    limitMessage: 'Finish your current one, or add as many as you need with Pro.',
   },
   editor: {
     name: 'Name',
@@ -91,7 +89,6 @@ export const protocolText = {
     nextDoses: 'Next doses:',
     allAt: (time: string): string => `at ${time}`,
     noPreview: 'Complete the schedule to see your first doses.',
-    fixErrors: 'Check the marked fields.',
   },
   scheduleChange: {
     keepTitle: (count: number): string => `Keep today’s ${count === 1 ? 'dose' : 'doses'}?`,
@@ -107,7 +104,6 @@ export const protocolText = {
   detail: {
     edit: 'Edit peptide',
     nextDue: (duration: string): string => `Next due · in ${duration}`,
-    thenNext: (dayAndTime: string): string => `Next due: ${dayAndTime}`,
     pausedMessage: 'No doses are scheduled and no reminders are sent.',
     finishedOn: (date: string): string => `Finished ${date}`,
     courseProgress: (count: number, total: number): string => `${count} of ${total} injections`,

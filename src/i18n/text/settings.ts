@@ -15,8 +15,6 @@ export const settingsText = {
   reminders: {
     title: 'Reminders',
     on: 'Reminders are on',
-    off: 'Reminders are off',
-    offHint: 'You can still log doses',
     coveredUntil: (dayAndTime: string): string =>
       `Set up to ${dayAndTime}. Opening Dosemark extends them`,
     nothingScheduled: 'No doses are scheduled',
@@ -27,13 +25,17 @@ export const settingsText = {
   version: (version: string): string => `Dosemark ${version}`,
   deleteAll: {
     action: 'Delete all data',
-    title: 'Delete all data?',
-    message:
-      'Every peptide, entry, vial and achievement is removed from this phone. A Pro purchase is kept.',
-    continue: 'Continue',
-    finalTitle: 'This can’t be undone',
-    finalMessage: 'There is no backup and no other copy of your logbook.',
-    confirm: 'Delete everything',
+    first: {
+      title: 'Delete all data?',
+      message:
+        'Every peptide, entry, vial and achievement is removed from this phone. A Pro purchase is kept.',
+      confirm: 'Continue',
+    },
+    final: {
+      title: 'This can’t be undone',
+      message: 'There is no backup and no other copy of your logbook.',
+      confirm: 'Delete everything',
+    },
     cancel: 'Keep my data',
   },
 };

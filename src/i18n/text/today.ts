@@ -10,7 +10,6 @@ export const todayText = {
   dueNow: 'Due now',
   overdueBy: 'Overdue by',
   moreDue: (count: number): string => `+${count} more`,
-  next: (name: string, dayAndTime: string): string => `Next: ${name} · ${dayAndTime}`,
   nothingScheduled: 'Nothing is scheduled',
   allPaused: 'Paused',
   allPausedHint: 'Resume whenever you’re ready',
@@ -21,11 +20,10 @@ export const todayText = {
     `${count} of ${total} doses logged today`,
   streak: (dayCount: number): string =>
     dayCount === 0 ? 'No streak yet' : `${dayCount}-day streak`,
-  level: (level: number): string => `Level ${level}`,
   noDoses: 'No doses today',
   noDosesHint: 'Use + to log an extra or past dose',
   comingUp: 'Coming up',
-  paused: 'Paused',
+  yourPeptides: 'Your peptides',
   lapse: {
     paused: (names: string[]): string =>
       `Pro has ended, so ${joinList(names)} ${names.length === 1 ? 'is' : 'are'} paused and won’t remind you.`,

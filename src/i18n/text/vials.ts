@@ -17,11 +17,11 @@ export const vialText = {
     dayCount === 0 ? 'Use by today' : `${pluralize(dayCount, 'day')} to use-by`,
   expired: 'Expired',
   empty: 'Empty',
+  supplyEnding: 'Supply ends soon',
   none: {
     title: 'No open vial',
     message: 'Count doses left and get a use-by warning',
     screenMessage: 'Enter what your vial holds. Each dose you log is then counted for you.',
-    action: 'Add vial',
   },
   locked: {
     title: 'Vial tracking',
@@ -60,10 +60,16 @@ export const vialText = {
       `On your schedule, this vial’s last dose is ${lastDate}. You need the next vial on ${nextDate}.`,
     coversCourse: (date: string): string =>
       `This vial covers the rest of your schedule, to ${date}.`,
-    nextDose: (date: string): string => `Your next dose is ${date}.`,
+    nextDose: (date: string): string => `You need a new vial for your next dose, on ${date}.`,
   },
   timeline: {
     useBy: 'Use by',
+    legend: {
+      used: (count: number): string => `${count} used`,
+      covered: (count: number): string => `${count} planned`,
+      afterUseBy: (count: number): string => `${count} after use-by`,
+      spare: (count: number): string => `${count} not needed`,
+    },
     summary: (usedCount: number, coveredCount: number, lateCount: number): string =>
       `Timeline: ${countDoses(usedCount)} used, ${coveredCount} planned by the use-by date and ${lateCount} after it.`,
   },
@@ -72,13 +78,15 @@ export const vialText = {
   startNew: 'Start new vial',
   edit: 'Edit vial',
   discard: 'Discard vial',
+  discardHint: 'Keeps its record under past vials',
   delete: 'Delete vial',
   supply: {
     unopened: (count: number): string =>
       count === 0 ? 'No unopened vials' : pluralize(count, 'unopened vial'),
     covers: (date: string): string => `Your supply covers doses to ${date}`,
     hint: 'Add spares to see how long they last',
-    unopenedLabel: 'Unopened vials',
+    unopenedTitle: 'Unopened vials',
+    unopenedLabel: 'Number of vials',
     unopenedMessage: 'Each one is counted at the size of your current vial.',
     leadTitle: 'Supply reminder',
     leadDays: (dayCount: number | null): string =>
@@ -88,7 +96,6 @@ export const vialText = {
     turnOff: 'Turn off',
   },
   record: {
-    title: 'Vial record',
     link: 'Doses from this vial',
     usedOf: (usedCount: number, total: number): string => `${usedCount} of ${total} used`,
     emptyTitle: 'No doses logged from this vial',
@@ -98,7 +105,7 @@ export const vialText = {
   pastVials: 'Past vials',
   showOlder: 'Show older vials',
   editor: {
-    newTitle: 'New vial',
+    newTitle: (name: string): string => `New ${name} vial`,
     doses: 'Doses',
     totalDoses: 'Total doses',
     dosesRemaining: 'Doses left',
@@ -112,14 +119,14 @@ export const vialText = {
     opened: 'Opened',
     useBy: 'Use by',
     useByModes: { days: 'Days after opening', date: 'A date' },
+    useByDays: 'Number of days',
     useByDate: 'Use-by date',
-    chooseDate: 'Choose',
+    chooseDate: 'Choose a date',
     useByHint: 'Take this from your label or pharmacist.',
     lot: 'Lot (optional)',
     countEarlierLogs: (count: number): string =>
       `Count ${pluralize(count, 'dose')} logged since it was opened`,
-    startsWith: (count: number, total: number): string =>
-      `The vial will show ${count} of ${total} left`,
+    countEarlierLogsHint: 'Each one is taken off the doses left',
     replaces: (count: number): string =>
       count === 0
         ? 'Your current vial is kept as used up.'
@@ -130,8 +137,6 @@ export const vialText = {
     title: 'Recount your vial?',
     message: (oldDose: string, newDose: string): string =>
       `Your dose changed from ${oldDose} to ${newDose}. Counts round down.`,
-    left: 'Left',
-    total: 'Total',
     arithmetic: (count: number, oldDose: string, newDose: string, result: number): string =>
       `${count} × ${oldDose} ÷ ${newDose} = ${result}`,
     accept: (count: number, total: number): string => `Recount to ${count} of ${total}`,

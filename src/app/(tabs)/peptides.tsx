@@ -1,0 +1,1 @@
+export { PeptidesScreen as default } from '@/features/protocols/PeptidesScreen';

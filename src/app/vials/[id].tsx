@@ -1,0 +1,1 @@
+export { VialRecordScreen as default } from '@/features/vials/VialRecordScreen';

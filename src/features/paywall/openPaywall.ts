@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+import type { text } from '@/i18n/text';
+
+export type PaywallParams = {
+  reason: keyof typeof text.paywall.reasons;
+  /** The route that takes the Paywall's place after a purchase. Without it, the Paywall closes. */
+  next?: string;
+  /** The protocol to resume after a purchase. */
+  resumeProtocolId?: string;
+};
+
+export function openPaywall(params: PaywallParams): void {
+  router.push({ pathname: '/paywall', params });
+}
