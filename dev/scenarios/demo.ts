@@ -46,7 +46,7 @@ export function buildDemo(builder: ScenarioBuilder): void {
     color: 'blue',
   });
   builder.recordUntilDay(-22);
-  builder.openVial(everyThreeDaysId, 10, 60);
+  builder.openVial(everyThreeDaysId, 9, 60);
   builder.recordUntilDay(-21);
   builder.openVial(weeklyId, 8, 37, 'B1048');
   builder.run((context) => updateSupply(context, weeklyId, { unopenedVialCount: 1 }));
