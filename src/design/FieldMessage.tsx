@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorViewsContext } from './errorScroll';
@@ -8,15 +8,18 @@ import { spacing } from './tokens';
 
 export function FieldMessage({ error }: { error: string | undefined }): ReactNode {
   const errorViews = use(ErrorViewsContext);
-  if (error === undefined) return null;
-
-  function registerView(view: View): () => void {
+  const viewRef = useRef<View>(null);
+  const hasError = error !== undefined;
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view) return;
     errorViews?.add(view);
     return () => void errorViews?.delete(view);
-  }
+  }, [errorViews, hasError]);
 
+  if (!hasError) return null;
   return (
-    <View ref={registerView} accessible role="alert" aria-live="polite" style={styles.message}>
+    <View ref={viewRef} accessible role="alert" aria-live="polite" style={styles.message}>
       <View style={styles.icon}>
         <Icon name="circleAlert" color="error" size={14} />
       </View>

@@ -49,6 +49,6 @@ export function TabHeader({ title, action }: HeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  tabHeader: { minHeight: TOUCH_TARGET + 2 * spacing.md, paddingLeft: 20 },
+  tabHeader: { minHeight: TOUCH_TARGET + 2 * spacing.md, paddingLeft: 20, alignContent: 'center' },
   action: { minWidth: TOUCH_TARGET },
 });

@@ -46,7 +46,7 @@ export function SwitchRow({
         {hint !== undefined && <Caption>{hint}</Caption>}
       </Column>
       <Column style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
       </Column>
     </Touchable>
   );
@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.outlineStrong,
   },
+  thumbOn: { backgroundColor: colors.onPrimary },
   trackOn: { backgroundColor: colors.primary },
   thumb: { width: 26, height: 26, borderRadius: radius.round, backgroundColor: colors.onHeader },
 }));

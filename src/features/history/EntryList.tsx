@@ -10,6 +10,7 @@ import { Divider, SectionHeading } from '@/design/Card';
 import { SCROLL_END_PADDING } from '@/design/Screen';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import { text } from '@/i18n/text';
 import { useFormatter } from '@/store/hooks';
 
 import { EntryRow } from './EntryRow';
@@ -44,7 +45,7 @@ function EntryCell({ item, previous, next, layout }: EntryCellProps): ReactNode 
   const startsDay = !isSameDay(item, previous);
   const startsCard = hasCardPerDay ? startsDay : !previous;
   const endsCard = hasCardPerDay ? !isSameDay(item, next) : !next;
-  const dateTitle = startsDay ? formatDay(time) : null;
+  const dateTitle = startsDay ? formatDay(time) : text.history.earlierThatDay;
 
   return (
     <View style={[styles.inset, endsCard && styles.cardGap]}>

@@ -4,50 +4,44 @@ import { toDate } from '@/core/calendar';
 import { getEntryTime } from '@/core/doseItem';
 import type { DoseItem } from '@/core/model';
 import { ItemRow } from '@/design/ItemRow';
-import { joinDetails, type Formatter } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { text } from '@/i18n/text';
-import { useAppState, useFormatter } from '@/store/hooks';
+import { useFormatter, useProtocol } from '@/store/hooks';
 
 import { MissedControls } from '../doseLog/MissedControls';
 import { OutcomeBadge } from '../doseLog/OutcomeBadge';
 import { ProtocolTile } from '../protocols/ProtocolTile';
 
-export function describeEntry(item: DoseItem, formatter: Formatter): string {
-  const { amount, unit, site, loggedAt, scheduledAt } = item;
-  const time = formatter.formatTime(getEntryTime(item));
-  const isFromOtherDay = loggedAt && scheduledAt && toDate(loggedAt) !== toDate(scheduledAt);
-  return joinDetails(
-    formatter.formatDose(amount, unit),
-    loggedAt ? time : text.doses.due(time),
-    site && text.doses.sites[site],
-    isFromOtherDay && text.doses.due(formatter.formatDate(scheduledAt, 'short')),
-  );
-}
-
 interface EntryRowProps {
   item: DoseItem;
-  /** Replaces the peptide's name and tile. Null continues the day of the row above. */
-  dateTitle?: string | null;
+  /** Replaces the peptide's name and tile, in a list of one protocol. */
+  dateTitle?: string;
   onPress(): void;
 }
 
 export function EntryRow({ item, dateTitle, onPress }: EntryRowProps): ReactNode {
   const formatter = useFormatter();
-  // Selecting the two fields keeps the row from rendering again when the protocols are reloaded.
-  const name = useAppState(
-    (state) => state.protocols.find(({ id }) => id === item.protocolId)?.name,
-  );
-  const color = useAppState(
-    (state) => state.protocols.find(({ id }) => id === item.protocolId)?.color,
-  );
+  const protocol = useProtocol(item.protocolId);
+  const { amount, unit, loggedAt, scheduledAt, notes } = item;
   const showsPeptide = dateTitle === undefined;
+  const time = formatter.formatTime(getEntryTime(item));
+  const site = item.site && text.doses.sites[item.site];
+  const isFromOtherDay = loggedAt && scheduledAt && toDate(loggedAt) !== toDate(scheduledAt);
   return (
     <>
       <ItemRow
-        leading={showsPeptide && color && <ProtocolTile color={color} />}
-        title={showsPeptide ? name : (dateTitle ?? undefined)}
-        subtitle={describeEntry(item, formatter)}
-        footnote={item.notes && text.history.quote(item.notes)}
+        leading={showsPeptide && protocol && <ProtocolTile color={protocol.color} />}
+        title={dateTitle ?? protocol?.name}
+        subtitle={joinDetails(
+          formatter.formatDose(amount, unit),
+          loggedAt ? time : text.doses.due(time),
+          !showsPeptide && site,
+        )}
+        footnote={joinDetails(
+          showsPeptide && site,
+          isFromOtherDay && text.doses.wasDue(formatter.formatDate(scheduledAt, 'short')),
+          notes && text.history.quote(notes),
+        )}
         trailing={<OutcomeBadge item={item} />}
         onPress={onPress}
       />

@@ -48,8 +48,8 @@ export function RootLayout(): ReactNode {
           </Stack.Protected>
         </Stack>
       </Column>
-      {logSheet && <LogSheet key={JSON.stringify(logSheet)} request={logSheet} />}
       <Celebration />
+      {logSheet && <LogSheet key={JSON.stringify(logSheet)} request={logSheet} />}
       <ToastHost />
     </ThemeProvider>
   );

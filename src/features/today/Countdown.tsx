@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column } from '@/design/Layout';
 import { Text } from '@/design/Text';
@@ -20,13 +19,7 @@ export function Countdown(): ReactNode {
       <Text variant="caption" color="onHeader">
         {label}
       </Text>
-      <Text
-        variant="display"
-        color="onHeader"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.headline}
-      >
+      <Text variant="display" color="onHeader" numberOfLines={1} adjustsFontSizeToFit>
         {headline}
       </Text>
       <Text variant="label" color="onHeader" numberOfLines={2}>
@@ -35,7 +28,3 @@ export function Countdown(): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { fontVariant: ['tabular-nums'] },
-});

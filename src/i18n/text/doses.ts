@@ -10,6 +10,7 @@ export const doseText = {
   markInjected: 'I injected it',
   markSkipped: 'I skipped it',
   due: (time: string): string => `due ${time}`,
+  wasDue: (date: string): string => `Was due ${date}`,
   outcomes: {
     pending: 'Pending',
     onTime: 'On time',

@@ -13,5 +13,6 @@ export const historyText = {
     message: 'Try another peptide or status.',
     action: 'Clear filters',
   },
+  earlierThatDay: 'Earlier that day',
   quote: (notes: string): string => `“${notes}”`,
 };

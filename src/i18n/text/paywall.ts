@@ -9,8 +9,8 @@ export const paywallText = {
   title: 'Dosemark Pro',
   reasons: {
     general: 'Your whole protocol in one place',
-    add: 'The free plan tracks one peptide. Pro tracks them all.',
-    resume: 'The free plan runs one peptide at a time. Pro runs them all.',
+    add: 'The free plan tracks one peptide.',
+    resume: 'The free plan runs one peptide at a time.',
     vial: 'Vial tracking is part of Pro.',
   },
   peptidesFeature: 'Unlimited peptides',

@@ -65,6 +65,6 @@ export const progressText = {
     achievement: 'Achievement unlocked',
     level: 'Level up',
     challenge: 'Challenge complete',
-    more: (count: number): string => `and ${count} more`,
+    more: (count: number): string => `+${count} more`,
   },
 };

@@ -23,7 +23,7 @@ export const reminderText = {
     allowExact: 'Allow alarms',
   },
   showNames: 'Show names in reminders',
-  showNamesHint: 'Anyone who sees your lock screen can read them',
+  showNamesHint: 'They can be read on your lock screen',
   followUps: 'Follow-up reminders',
   followUpSpacing: 'Time between follow-ups',
 };

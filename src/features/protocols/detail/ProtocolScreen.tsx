@@ -8,7 +8,7 @@ import { ListCard, SectionHeading } from '@/design/Card';
 import { BackHeader } from '@/design/Headers';
 import { IconTile } from '@/design/Icon';
 import { ItemRow } from '@/design/ItemRow';
-import { Cell, Column, Row } from '@/design/Layout';
+import { Column, Row } from '@/design/Layout';
 import { ScreenFrame } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
@@ -32,20 +32,20 @@ function ProtocolSummary({ protocol }: { protocol: ProtocolOverview }): ReactNod
   const firstWeekday = useAppState((state) => state.locale.firstWeekday);
   return (
     <Column gap="md">
-      <Row wraps style={styles.heading}>
-        <Cell minWidth={200}>
+      <Column style={styles.heading}>
+        <Row wraps justify="space-between">
           <Text variant="title" role="heading">
             {protocol.name}
           </Text>
-          <Text color="textSecondary">
-            {joinDetails(
-              formatter.formatDose(protocol.doseAmount, protocol.doseUnit),
-              describeSchedule(protocol, firstWeekday, formatter),
-            )}
-          </Text>
-        </Cell>
-        <PhaseBadge protocol={protocol} />
-      </Row>
+          <PhaseBadge protocol={protocol} />
+        </Row>
+        <Text color="textSecondary">
+          {joinDetails(
+            formatter.formatDose(protocol.doseAmount, protocol.doseUnit),
+            describeSchedule(protocol, firstWeekday, formatter),
+          )}
+        </Text>
+      </Column>
       <ScheduleCard protocol={protocol} />
       <VialCard protocol={protocol} />
       <ProtocolActions protocol={protocol} />

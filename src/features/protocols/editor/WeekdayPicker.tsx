@@ -36,5 +36,5 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  weekday: { flex: 1, paddingHorizontal: 0 },
+  weekday: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
 });
