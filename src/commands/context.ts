@@ -1,7 +1,7 @@
-import type { ProtocolOverview } from '@/core/model';
+import type { ProtocolSummary } from '@/core/model';
 import type { Moment } from '@/core/moment';
 import type { Database } from '@/db/database';
-import { listProtocolOverviews } from '@/db/protocolQueries';
+import { listProtocolSummaries } from '@/db/protocolQueries';
 import type { RowWriter } from '@/db/rowWriter';
 
 export interface CommandContext {
@@ -30,6 +30,6 @@ export function requireRow<Row>(row: Row | null | undefined, description: string
   return row;
 }
 
-export function getProtocol({ db }: CommandContext, protocolId: string): ProtocolOverview {
-  return requireRow(listProtocolOverviews(db, protocolId)[0], `Protocol ${protocolId}`);
+export function getProtocol({ db }: CommandContext, protocolId: string): ProtocolSummary {
+  return requireRow(listProtocolSummaries(db, protocolId)[0], `Protocol ${protocolId}`);
 }

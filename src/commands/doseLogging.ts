@@ -58,8 +58,7 @@ function buildInjectedItem(
   if (!logTime) {
     throw new CommandRefusal('futureTime', `loggedAt ${loggedAt} is after the current time.`);
   }
-  const protocol = getProtocol(context, item.protocolId);
-  const choice = findVialChoice(context.db, protocol, item, toDate(loggedAt));
+  const choice = findVialChoice(context.db, item.protocolId, item, toDate(loggedAt));
   const vialId = choice && (input.usesVial ?? choice.isUsedByDefault) ? choice.vial.id : null;
   return { ...markInjected(item, { ...logTime, amount, site, notes }, context.now), vialId };
 }
@@ -125,8 +124,7 @@ function revertScheduledLog(context: CommandContext, before: ScheduledItem): voi
   writeItem(context, { before, after });
 
   // The protocol is read after the write, which may have reopened it.
-  const protocol = getProtocol(context, protocolId);
-  if (protocol.state !== 'active') deleteFutureItems(context, protocol);
+  if (getProtocol(context, protocolId).state !== 'active') deleteFutureItems(context, protocolId);
 }
 
 /** Returns false, and writes nothing, when the item is not an entry. */

@@ -1,21 +1,24 @@
 import type { LocalDateTime } from '@/core/calendar';
 import { createDoseItem, hasMissedDeadline, markMissed } from '@/core/doseItem';
 import { planGeneration } from '@/core/generation';
-import type { ProtocolOverview } from '@/core/model';
-import { getNextDueItem } from '@/core/protocol';
-import { listScheduledItemsFrom } from '@/db/doseItemQueries';
+import type { Protocol } from '@/core/model';
+import {
+  hasPendingItemAfter,
+  listPendingItems,
+  listScheduledItemsFrom,
+} from '@/db/doseItemQueries';
 import { doseItems, protocols } from '@/db/schema';
 
 import { getProtocol, type CommandContext } from './context';
 
 /** Extends an active protocol's items. Those already 12 hours old are created as missed. */
-export function generateItems(context: CommandContext, protocol: ProtocolOverview): void {
+export function generateItems(context: CommandContext, protocol: Protocol): void {
   if (protocol.state !== 'active') return;
   const { db, rows, now, createId } = context;
 
   const occupiedItems = listScheduledItemsFrom(db, protocol.id, protocol.generatedUntil);
   const existing = {
-    hasFuturePendingItem: getNextDueItem(protocol, now.dateTime) !== undefined,
+    hasFuturePendingItem: hasPendingItemAfter(db, protocol.id, now.dateTime),
     occupiedTimes: new Set(occupiedItems.map((item) => item.scheduledAt)),
   };
   const { newTimes, generatedUntil } = planGeneration(protocol, existing, now.dateTime);
@@ -38,7 +41,10 @@ export function regenerateItems(
   generateItems(context, { ...protocol, generatedUntil: from });
 }
 
-export function deleteFutureItems({ rows, now }: CommandContext, protocol: ProtocolOverview): void {
-  const futureItems = protocol.pendingItems.filter((item) => item.scheduledAt > now.dateTime);
-  rows.delete(doseItems, futureItems);
+export function deleteFutureItems({ db, rows, now }: CommandContext, protocolId: string): void {
+  const pendingItems = listPendingItems(db, protocolId);
+  rows.delete(
+    doseItems,
+    pendingItems.filter((item) => item.scheduledAt > now.dateTime),
+  );
 }

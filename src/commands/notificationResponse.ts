@@ -1,8 +1,6 @@
 import { isAwaitingLog } from '@/core/doseItem';
 import type { DoseItem } from '@/core/model';
-import { listDueItems } from '@/core/protocol';
-import { findDoseItem } from '@/db/doseItemQueries';
-import { listProtocolOverviews } from '@/db/protocolQueries';
+import { findDoseItem, listPendingItemsUntil } from '@/db/doseItemQueries';
 import { getSettings, saveSettings } from '@/db/settingsQueries';
 import type { NotificationResponse, NotificationTarget } from '@/services/notifier';
 
@@ -32,7 +30,7 @@ export function applyNotificationResponse(
   if (action === 'open') return { target, recordedItem: null };
 
   // A reminder without a name does not tell the user which of several due doses it is for.
-  const dueItems = listDueItems(listProtocolOverviews(db), now.dateTime);
+  const dueItems = listPendingItemsUntil(db, now.dateTime);
   if (!settings.showNamesInReminders && dueItems.some((due) => due.id !== item.id)) {
     return showToday;
   }

@@ -1,6 +1,6 @@
 import { isPausedByLapse, isProCacheExpired } from '@/core/entitlement';
-import type { ProtocolOverview } from '@/core/model';
-import { listProtocolOverviews } from '@/db/protocolQueries';
+import type { Protocol } from '@/core/model';
+import { listProtocolSummaries } from '@/db/protocolQueries';
 import { protocols } from '@/db/schema';
 import { getSettings, saveSettings } from '@/db/settingsQueries';
 
@@ -13,7 +13,7 @@ export function applyEntitlement(context: CommandContext, proActive: boolean): v
   saveSettings(db, { proActive, proCheckedAt: now.epochMs, proClockReadAt: now.epochMs });
   if (proActive) return;
 
-  const activeProtocols = listProtocolOverviews(db).filter(({ state }) => state === 'active');
+  const activeProtocols = listProtocolSummaries(db).filter(({ state }) => state === 'active');
   for (const { id } of activeProtocols.slice(1)) pauseProtocol(context, id, 'proLapse');
 }
 
@@ -25,8 +25,8 @@ export function applyFailedEntitlementCheck(context: CommandContext): void {
   }
 }
 
-function listLapsedProtocols({ db }: CommandContext): ProtocolOverview[] {
-  return listProtocolOverviews(db).filter(isPausedByLapse);
+function listLapsedProtocols({ db }: CommandContext): Protocol[] {
+  return listProtocolSummaries(db).filter(isPausedByLapse);
 }
 
 export function resumeLapsedProtocols(context: CommandContext): void {

@@ -1,8 +1,8 @@
-import { eq, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 
 import { getGenerationStart } from '@/core/generation';
 import { findCompound, isSameName } from '@/core/library';
-import type { Protocol, ProtocolOverview } from '@/core/model';
+import type { Protocol } from '@/core/model';
 import type { ProtocolInput } from '@/core/protocolForm';
 import { isSameSchedule, type Schedule } from '@/core/schedule';
 import {
@@ -71,7 +71,7 @@ export function createProtocol(context: CommandContext, input: ProtocolInput): s
 /** Null when the edit leaves the protocol's items as they are. */
 function planEdit(
   { db, now }: CommandContext,
-  protocol: ProtocolOverview,
+  protocol: Protocol,
   schedule: Schedule,
   answers: ScheduleChangeAnswers,
 ): ScheduleChangePlan | null {
@@ -95,7 +95,8 @@ export function updateProtocol(
   const plan = isFinishing ? null : planEdit(context, protocol, settings, answers);
   if (plan?.question) return plan.question;
 
-  db.update(peptides).set({ name }).where(eq(peptides.id, protocol.peptideId)).run();
+  const isCustomPeptide = and(eq(peptides.id, protocol.peptideId), eq(peptides.isCustom, true));
+  db.update(peptides).set({ name }).where(isCustomPeptide).run();
   rows.update(protocols, protocol, { ...settings, updatedAt: now.dateTime });
   if (plan) {
     rows.delete(doseItems, plan.removedItems);

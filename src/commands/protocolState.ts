@@ -1,7 +1,8 @@
 import { canAddProtocol, canResumeProtocol } from '@/core/entitlement';
-import type { Protocol, ProtocolOverview } from '@/core/model';
+import type { Protocol } from '@/core/model';
 import { countInjectionsLeft } from '@/core/protocol';
-import { listProtocolOverviews } from '@/db/protocolQueries';
+import { listPendingItems } from '@/db/doseItemQueries';
+import { listProtocolSummaries } from '@/db/protocolQueries';
 import { doseItems, protocols } from '@/db/schema';
 import { getSettings } from '@/db/settingsQueries';
 
@@ -9,34 +10,34 @@ import { CommandRefusal, getProtocol, type CommandContext } from './context';
 import { deleteFutureItems, generateItems, regenerateItems } from './generateItems';
 
 export function hasFreeSlot({ db }: CommandContext): boolean {
-  return canAddProtocol(listProtocolOverviews(db), getSettings(db).proActive);
+  return canAddProtocol(listProtocolSummaries(db), getSettings(db).proActive);
 }
 
 function markPaused(
   context: CommandContext,
-  protocol: ProtocolOverview,
+  protocol: Protocol,
   pauseReason: Protocol['pauseReason'],
 ): void {
   const pausedAt = context.now.dateTime;
   context.rows.update(protocols, protocol, { state: 'paused', pausedAt, pauseReason });
-  deleteFutureItems(context, protocol);
+  deleteFutureItems(context, protocol.id);
 }
 
-function markActive(context: CommandContext, protocol: ProtocolOverview): void {
+function markActive(context: CommandContext, protocol: Protocol): void {
   context.rows.update(protocols, protocol, { state: 'active', pausedAt: null, pauseReason: null });
   regenerateItems(context, protocol.id, context.now.dateTime);
 }
 
 function markFinished(
-  { rows, now }: CommandContext,
-  protocol: ProtocolOverview,
+  { db, rows, now }: CommandContext,
+  protocol: Protocol,
   finishReason: Protocol['finishReason'],
 ): void {
   rows.update(protocols, protocol, { state: 'finished', finishedAt: now.dateTime, finishReason });
-  rows.delete(doseItems, protocol.pendingItems);
+  rows.delete(doseItems, listPendingItems(db, protocol.id));
 }
 
-function reopenProtocol(context: CommandContext, protocol: ProtocolOverview): void {
+function reopenProtocol(context: CommandContext, protocol: Protocol): void {
   const wasActive = protocol.pausedAt === null;
   context.rows.update(protocols, protocol, { finishedAt: null, finishReason: null });
   if (wasActive && hasFreeSlot(context)) markActive(context, protocol);
@@ -55,7 +56,7 @@ export function pauseProtocol(
 export function resumeProtocol(context: CommandContext, protocolId: string): void {
   const protocol = getProtocol(context, protocolId);
   if (protocol.state !== 'paused') return;
-  if (!canResumeProtocol(listProtocolOverviews(context.db), getSettings(context.db).proActive)) {
+  if (!canResumeProtocol(listProtocolSummaries(context.db), getSettings(context.db).proActive)) {
     throw new CommandRefusal('proRequired', `Resuming ${protocolId} exceeds the free limit.`);
   }
   markActive(context, protocol);

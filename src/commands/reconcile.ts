@@ -1,24 +1,24 @@
 import { hasMissedDeadline, markMissed } from '@/core/doseItem';
 import { ageProCache } from '@/core/entitlement';
-import { listMissedItemsAfter } from '@/db/doseItemQueries';
-import { listProtocolOverviews } from '@/db/protocolQueries';
+import type { Protocol } from '@/core/model';
+import { listMissedItemsAfter, listPendingItemsUntil } from '@/db/doseItemQueries';
+import { listProtocolSummaries } from '@/db/protocolQueries';
 import { doseItems } from '@/db/schema';
 import { getSettings, saveSettings } from '@/db/settingsQueries';
 
-import { getProtocol, type CommandContext } from './context';
-import { deleteFutureItems, generateItems, regenerateItems } from './generateItems';
+import type { CommandContext } from './context';
+import { generateItems } from './generateItems';
 
 /**
- * A clock that ran ahead and was corrected leaves missed items in the future. Those doses are still
- * to come, so their protocols are generated again from now.
+ * A clock that ran ahead and was corrected leaves missed items in the future, and those doses are
+ * still to come. Only the status changes, so a clock that is wrongly behind loses no history.
  */
-function rewindFutureMissedItems(context: CommandContext): void {
-  const { db, rows, now } = context;
-  const missedItems = listMissedItemsAfter(db, now.dateTime);
-  rows.delete(doseItems, missedItems);
-  for (const protocolId of new Set(missedItems.map((item) => item.protocolId))) {
-    deleteFutureItems(context, getProtocol(context, protocolId));
-    regenerateItems(context, protocolId, now.dateTime);
+function reopenFutureMissedItems({ db, rows, now }: CommandContext, protocols: Protocol[]): void {
+  for (const item of listMissedItemsAfter(db, now.dateTime)) {
+    const isActive = protocols.some(
+      ({ id, state }) => id === item.protocolId && state === 'active',
+    );
+    if (isActive) rows.update(doseItems, item, { status: 'pending', wasMissed: false });
   }
 }
 
@@ -29,11 +29,10 @@ export function reconcile(context: CommandContext): void {
   const settings = getSettings(db);
   if (settings.proActive) saveSettings(db, ageProCache(settings, now.epochMs));
 
-  rewindFutureMissedItems(context);
-  for (const protocol of listProtocolOverviews(db)) {
-    generateItems(context, protocol);
-    for (const item of protocol.pendingItems) {
-      if (hasMissedDeadline(item.scheduledAt, now)) rows.update(doseItems, item, markMissed(item));
-    }
+  const protocols = listProtocolSummaries(db);
+  reopenFutureMissedItems(context, protocols);
+  for (const protocol of protocols) generateItems(context, protocol);
+  for (const item of listPendingItemsUntil(db, now.dateTime)) {
+    if (hasMissedDeadline(item.scheduledAt, now)) rows.update(doseItems, item, markMissed(item));
   }
 }

@@ -3,7 +3,7 @@ import type { Protocol, Vial, VialDetails } from '@/core/model';
 import { listItemsFromVial, listUncountedLogs } from '@/db/doseItemQueries';
 import { doseItems, protocols, vials } from '@/db/schema';
 import { getSettings } from '@/db/settingsQueries';
-import { findVial } from '@/db/vialQueries';
+import { findOpenVial, findVial } from '@/db/vialQueries';
 
 import { CommandRefusal, getProtocol, requireRow, type CommandContext } from './context';
 
@@ -46,7 +46,8 @@ export function startVial(
   requireValidCount(details);
   const { db, rows } = context;
   const protocol = getProtocol(context, protocolId);
-  if (protocol.openVial) closeVial(context, protocol.openVial, details.openedAt);
+  const openVial = findOpenVial(db, protocolId);
+  if (openVial) closeVial(context, openVial, details.openedAt);
 
   const countedLogs = countsEarlierLogs
     ? listUncountedLogs(db, protocolId, details.openedAt).slice(0, details.dosesRemaining)

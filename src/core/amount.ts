@@ -6,18 +6,18 @@ export const MAX_DECIMAL_PLACES = 4;
 export type AmountErrorCode =
   'empty' | 'notANumber' | 'ambiguousSeparator' | 'tooManyDecimals' | 'notPositive' | 'tooLarge';
 
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966];
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
 
 /** Trims `text` and maps full-width, Arabic, Persian and Devanagari keypad input to ASCII. */
 export function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
     .trim()
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, (digit) => {
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff10-\uff19]/g, (digit) => {
       const codePoint = digit.charCodeAt(0);
       return String(codePoint - (ZERO_CODE_POINTS.findLast((zero) => zero <= codePoint) ?? 0));
     })
-    .replace('\u066b', '.');
+    .replace(/[\u066b\uff0e]/, '.')
+    .replace('\uff0c', ',');
 }
 
 export function parseAmount(

@@ -30,7 +30,7 @@ export function planGeneration(
   let hasNextDose = existing.hasFuturePendingItem;
 
   for (const occurrence of iterateOccurrences(protocol, protocol.generatedUntil)) {
-    if (occurrence >= horizon && hasNextDose) break;
+    if (occurrence > horizon && hasNextDose) break;
     generatedUntil = addMinutes(occurrence, 1);
     if (existing.occupiedTimes.has(occurrence)) continue;
     newTimes.push(occurrence);

@@ -24,12 +24,14 @@ export function listNewMilestones(before: ProgressSummary, after: ProgressSummar
     milestones.push({ kind: 'level', level });
   }
 
-  for (const { period, periodStart, completed } of [...after.challenges].reverse()) {
-    const wasCompleted = before.challenges.some(
-      (earlier) =>
-        earlier.period === period && earlier.periodStart === periodStart && earlier.completed,
+  for (const { period, periodStart, progress, completed } of [...after.challenges].reverse()) {
+    const earlier = before.challenges.find(
+      (challenge) => challenge.period === period && challenge.periodStart === periodStart,
     );
-    if (completed && !wasCompleted) milestones.push({ kind: 'challenge', period });
+    // A pause can complete a challenge by lowering its target, which is not celebrated.
+    const hasAdvanced = progress > (earlier?.progress ?? 0);
+    if (completed && !earlier?.completed && hasAdvanced)
+      milestones.push({ kind: 'challenge', period });
   }
   return milestones;
 }

@@ -125,12 +125,16 @@ export interface Vial extends VialDetails {
   closeReason: 'usedUp' | 'discarded' | null;
 }
 
-/** A protocol with the related rows that screens, reminders and widgets read. */
-export interface ProtocolOverview extends Protocol {
+/** A protocol with the figures that commands decide by. */
+export interface ProtocolSummary extends Protocol {
   name: string;
   injectedCount: number;
   /** Injected, skipped and missed items. */
   entryCount: number;
+}
+
+/** A protocol with the related rows that screens, reminders and widgets read. */
+export interface ProtocolOverview extends ProtocolSummary {
   /** Oldest first. */
   pendingItems: ScheduledItem[];
   openVial: Vial | null;

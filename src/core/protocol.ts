@@ -1,5 +1,5 @@
 import { compareTimes, type LocalDate, type LocalDateTime } from './calendar';
-import type { ProtocolOverview, ProtocolState, ScheduledItem } from './model';
+import type { ProtocolOverview, ProtocolState, ProtocolSummary, ScheduledItem } from './model';
 import { isOffPhase, iterateOccurrences } from './schedule';
 
 export type ProtocolPhase = ProtocolState | 'offPhase';
@@ -9,7 +9,7 @@ export function getProtocolPhase(protocol: ProtocolOverview, today: LocalDate): 
 }
 
 /** Injections until `finishAfterCount` is reached; Infinity without one. */
-export function countInjectionsLeft(protocol: ProtocolOverview): number {
+export function countInjectionsLeft(protocol: ProtocolSummary): number {
   return (protocol.finishAfterCount ?? Infinity) - protocol.injectedCount;
 }
 

@@ -1,11 +1,9 @@
 import {
   addDays,
-  addMinutes,
   countDaysBetween,
-  countMinutesBetween,
   getWeekday,
-  toDate,
   toDateTime,
+  toTime,
   type LocalDate,
   type LocalDateTime,
   type LocalTime,
@@ -27,63 +25,81 @@ export interface Schedule {
   cycleOffDays: number | null;
 }
 
-export function isOffPhase(schedule: Schedule, date: LocalDate): boolean {
-  const { cycleOnDays, cycleOffDays } = schedule;
+/** Later dates have no four-digit year. A sparse schedule reaches them within a few hundred doses. */
+const LAST_DATE = '9999-12-30';
+
+/** `dayIndex` counts days from the start date. */
+function isOffDay({ cycleOnDays, cycleOffDays }: Schedule, dayIndex: number): boolean {
   if (cycleOnDays === null || cycleOffDays === null) return false;
-  const dayIndex = countDaysBetween(schedule.startAt, date);
   return dayIndex >= 0 && dayIndex % (cycleOnDays + cycleOffDays) >= cycleOnDays;
 }
 
-function isDoseDay(schedule: Schedule, date: LocalDate): boolean {
-  const matchesWeekday =
-    schedule.scheduleType !== 'weekdays' || schedule.weekdays.includes(getWeekday(date));
-  return matchesWeekday && !isOffPhase(schedule, date);
+export function isOffPhase(schedule: Schedule, date: LocalDate): boolean {
+  return isOffDay(schedule, countDaysBetween(schedule.startAt, date));
+}
+
+function listHourlyTimes({ startAt, intervalValue }: Schedule, dayIndex: number): LocalTime[] {
+  const startTime = toTime(startAt);
+  const hoursSinceStart = dayIndex * 24 - Number(startTime.slice(0, 2));
+  const firstHour = Math.ceil(hoursSinceStart / intervalValue) * intervalValue - hoursSinceStart;
+  const times: LocalTime[] = [];
+  for (let hour = firstHour; hour < 24; hour += intervalValue) {
+    times.push(String(hour).padStart(2, '0') + startTime.slice(2));
+  }
+  return times;
+}
+
+/**
+ * Returns the function that lists the dose times of a day, by its index from the start date. It
+ * uses integer arithmetic only, because a forecast calls it for thousands of days.
+ */
+function createDayPlanner(schedule: Schedule): (dayIndex: number) => LocalTime[] {
+  const startWeekday = getWeekday(schedule.startAt);
+  const times = [...new Set(schedule.timesOfDay)].sort();
+  return (dayIndex) => {
+    if (isOffDay(schedule, dayIndex)) return [];
+    switch (schedule.scheduleType) {
+      case 'weekdays':
+        return schedule.weekdays.includes((startWeekday + dayIndex) % 7) ? times : [];
+      case 'everyNDays':
+        return dayIndex % schedule.intervalValue === 0 ? times : [];
+      case 'everyNHours':
+        return listHourlyTimes(schedule, dayIndex);
+    }
+  };
 }
 
 /** False when no dose can ever occur, as when every chosen weekday falls in the off-phase. */
 export function hasOccurrences(schedule: Schedule): boolean {
-  if (schedule.scheduleType === 'everyNHours') return true;
-  if (schedule.timesOfDay.length === 0) return false;
+  const listTimes = createDayPlanner(schedule);
   const cycleDayCount = (schedule.cycleOnDays ?? 1) + (schedule.cycleOffDays ?? 0);
   // Weekdays and the cycle realign after 7 cycles.
   for (let dayIndex = 0; dayIndex < 7 * cycleDayCount; dayIndex++) {
-    if (isDoseDay(schedule, addDays(schedule.startAt, dayIndex))) return true;
+    if (listTimes(dayIndex).length > 0) return true;
   }
   return false;
 }
 
-function* iterateByHours(schedule: Schedule, from: LocalDateTime): Generator<LocalDateTime> {
-  const stepMinutes = schedule.intervalValue * 60;
-  const firstIndex = Math.ceil(countMinutesBetween(schedule.startAt, from) / stepMinutes);
-  for (let index = firstIndex; ; index++) {
-    const occurrence = addMinutes(schedule.startAt, index * stepMinutes);
-    if (!isOffPhase(schedule, occurrence)) yield occurrence;
-  }
-}
-
-function* iterateByDays(schedule: Schedule, from: LocalDateTime): Generator<LocalDateTime> {
-  const stepDays = schedule.scheduleType === 'everyNDays' ? schedule.intervalValue : 1;
-  const times = [...new Set(schedule.timesOfDay)].sort();
-  const firstIndex = Math.ceil(countDaysBetween(schedule.startAt, from) / stepDays);
-  for (let index = firstIndex; ; index++) {
-    const date = addDays(toDate(schedule.startAt), index * stepDays);
-    if (!isDoseDay(schedule, date)) continue;
-    for (const time of times) {
-      const occurrence = toDateTime(date, time);
-      if (occurrence >= from) yield occurrence;
-    }
-  }
-}
-
-/** Yields every occurrence at or after `from`, in order and without end. */
+/** Yields every occurrence at or after `from`, in order. */
 export function* iterateOccurrences(
   schedule: Schedule,
   from: LocalDateTime,
 ): Generator<LocalDateTime> {
   if (!hasOccurrences(schedule)) return;
-  const start = from > schedule.startAt ? from : schedule.startAt;
-  if (schedule.scheduleType === 'everyNHours') yield* iterateByHours(schedule, start);
-  else yield* iterateByDays(schedule, start);
+  const { startAt } = schedule;
+  const start = from > startAt ? from : startAt;
+  const listTimes = createDayPlanner(schedule);
+  const lastDayIndex = countDaysBetween(startAt, LAST_DATE);
+
+  for (let dayIndex = countDaysBetween(startAt, start); dayIndex <= lastDayIndex; dayIndex++) {
+    const times = listTimes(dayIndex);
+    if (times.length === 0) continue;
+    const date = addDays(startAt, dayIndex);
+    for (const time of times) {
+      const occurrence = toDateTime(date, time);
+      if (occurrence >= start) yield occurrence;
+    }
+  }
 }
 
 /** Sorted; `from` is inclusive and `to` is exclusive. */

@@ -24,10 +24,14 @@ export type ScheduleChangePlan =
   | { question: ScheduleChangeQuestion }
   | { question: null; removedItems: ScheduledItem[]; generateFrom: LocalDateTime };
 
+function countGapMinutes(left: LocalDateTime, right: LocalDateTime): number {
+  return Math.abs(countMinutesBetween(left, right));
+}
+
 function getShortestGapMinutes(occurrences: LocalDateTime[]): number {
   const gaps = occurrences
     .slice(1)
-    .map((occurrence, index) => countMinutesBetween(occurrences[index] ?? occurrence, occurrence));
+    .map((occurrence, index) => countGapMinutes(occurrences[index] ?? occurrence, occurrence));
   return Math.min(...gaps);
 }
 
@@ -43,6 +47,13 @@ function listDroppedItems(
     (time) => isToday(time) && !oldItems.some((item) => item.scheduledAt === time),
   );
   return oldItems.filter((item) => !newTimes.includes(item.scheduledAt)).slice(addedTimes.length);
+}
+
+/** An entry can lie after `time` when it was logged or skipped early. */
+function findNearestTime(times: LocalDateTime[], time: LocalDateTime): LocalDateTime | undefined {
+  return [...times].sort(
+    (left, right) => countGapMinutes(left, time) - countGapMinutes(right, time),
+  )[0];
 }
 
 /**
@@ -72,13 +83,14 @@ export function planScheduleChange(
   const keptItems = answers.keepsTodayDoses ? droppedItems : [];
   const removedItems = futureItems.filter((item) => !keptItems.includes(item));
 
-  const lastScheduledAt = items.findLast((item) => !removedItems.includes(item))?.scheduledAt;
   const [firstDoseAt, secondDoseAt] = newTimes;
+  const remainingTimes = [...occupiedTimes, ...keptItems.map((item) => item.scheduledAt)];
+  const lastScheduledAt = findNearestTime(remainingTimes, firstDoseAt ?? now);
   const isTooSoon =
     lastScheduledAt !== undefined &&
     firstDoseAt !== undefined &&
     secondDoseAt !== undefined &&
-    countMinutesBetween(lastScheduledAt, firstDoseAt) < getShortestGapMinutes(occurrences);
+    countGapMinutes(lastScheduledAt, firstDoseAt) < getShortestGapMinutes(occurrences);
   if (isTooSoon && answers.skipsFirstDose === undefined) {
     return { question: { kind: 'firstDoseTooSoon', lastScheduledAt, firstDoseAt, secondDoseAt } };
   }

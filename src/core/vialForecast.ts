@@ -25,8 +25,8 @@ interface Stock {
   useBy: LocalDate | null;
 }
 
-function isCovered(stock: Stock, doseAt: LocalDateTime): boolean {
-  return stock.dosesRemaining > 0 && (stock.useBy === null || toDate(doseAt) <= stock.useBy);
+function isCovered(stock: Stock, date: LocalDate): boolean {
+  return stock.dosesRemaining > 0 && (stock.useBy === null || date <= stock.useBy);
 }
 
 /** Each unopened vial is opened on the date of the first dose that the one before cannot cover. */
@@ -34,19 +34,19 @@ function getCoverage(
   protocol: ProtocolOverview,
   vial: Vial,
   unopenedVialCount: number,
-  today: LocalDate,
+  lastDate: LocalDate,
 ): Coverage {
-  const horizon = addDays(today, MAX_FORECAST_DAYS);
   let stock: Stock = { dosesRemaining: vial.dosesRemaining, useBy: vial.useBy };
   let vialsLeft = unopenedVialCount;
   let lastCoveredAt: LocalDateTime | null = null;
 
   for (const doseAt of iteratePlannedTimes(protocol)) {
-    if (doseAt > horizon) break;
-    if (!isCovered(stock, doseAt)) {
+    const date = toDate(doseAt);
+    if (date > lastDate) break;
+    if (!isCovered(stock, date)) {
       if (vialsLeft === 0) return { lastCoveredAt, firstUncoveredAt: doseAt };
       vialsLeft--;
-      const useBy = vial.useByDays === null ? null : addDays(toDate(doseAt), vial.useByDays);
+      const useBy = vial.useByDays === null ? null : addDays(date, vial.useByDays);
       stock = { dosesRemaining: vial.totalDoses, useBy };
     }
     stock.dosesRemaining--;
@@ -55,10 +55,19 @@ function getCoverage(
   return { lastCoveredAt, firstUncoveredAt: null };
 }
 
-/** Null unless `protocol` is active and has an open vial. */
-export function getSupplyCoverage(protocol: ProtocolOverview, today: LocalDate): Coverage | null {
+/** Looks `dayCount` days ahead. Null unless `protocol` is active and has an open vial. */
+export function getSupplyCoverage(
+  protocol: ProtocolOverview,
+  today: LocalDate,
+  dayCount = MAX_FORECAST_DAYS,
+): Coverage | null {
   if (protocol.state !== 'active' || !protocol.openVial) return null;
-  return getCoverage(protocol, protocol.openVial, protocol.unopenedVialCount, today);
+  return getCoverage(
+    protocol,
+    protocol.openVial,
+    protocol.unopenedVialCount,
+    addDays(today, dayCount),
+  );
 }
 
 /** Null unless `protocol` is active and has an open vial. */
@@ -74,7 +83,7 @@ export function getVialForecast(protocol: ProtocolOverview, today: LocalDate): V
   }
   const coveredCount = plannedTimes.filter((doseAt) => toDate(doseAt) <= vial.useBy).length;
   return {
-    ...getCoverage(protocol, vial, 0, today),
+    ...getCoverage(protocol, vial, 0, addDays(today, MAX_FORECAST_DAYS)),
     plannedTimes,
     dosesLeftAtUseBy: vial.dosesRemaining - coveredCount,
     supply,

@@ -28,16 +28,6 @@ export interface VialNotice {
   date: LocalDate;
 }
 
-function getSupplyEnd(
-  protocol: ProtocolOverview,
-  today: LocalDate,
-): { firstUncoveredAt: LocalDateTime; noticeDate: LocalDate } | null {
-  if (protocol.supplyLeadDays === null) return null;
-  const firstUncoveredAt = getSupplyCoverage(protocol, today)?.firstUncoveredAt;
-  if (!firstUncoveredAt) return null;
-  return { firstUncoveredAt, noticeDate: addDays(firstUncoveredAt, -protocol.supplyLeadDays) };
-}
-
 /** The open vial's most urgent warning. */
 export function getVialWarning(protocol: ProtocolOverview, today: LocalDate): VialWarning | null {
   const vial = protocol.openVial;
@@ -49,9 +39,13 @@ export function getVialWarning(protocol: ProtocolOverview, today: LocalDate): Vi
   if (daysLeft <= USE_BY_WARNING_DAYS) return { kind: 'useBySoon', vial, daysLeft };
   if (vial.dosesRemaining <= LOW_DOSE_COUNT) return { kind: 'low', vial };
 
-  const supplyEnd = getSupplyEnd(protocol, today);
-  if (!supplyEnd || supplyEnd.noticeDate > today) return null;
-  return { kind: 'supplyEnding', vial, firstUncoveredAt: supplyEnd.firstUncoveredAt };
+  if (protocol.supplyLeadDays === null) return null;
+  const firstUncoveredAt = getSupplyCoverage(
+    protocol,
+    today,
+    protocol.supplyLeadDays,
+  )?.firstUncoveredAt;
+  return firstUncoveredAt ? { kind: 'supplyEnding', vial, firstUncoveredAt } : null;
 }
 
 /**
@@ -80,11 +74,12 @@ export function listVialNotices(protocol: ProtocolOverview, today: LocalDate): V
     createNotice('useBySoon', useBy, addDays(useBy, -USE_BY_WARNING_DAYS), useBy),
     createNotice('useByToday', useBy, useBy, useBy),
   ];
-  const supplyEnd = getSupplyEnd(protocol, today);
-  if (supplyEnd) {
-    const subject = `${protocol.unopenedVialCount}:${protocol.supplyLeadDays}`;
-    const date = toDate(supplyEnd.firstUncoveredAt);
-    notices.push(createNotice('supplyEnding', subject, supplyEnd.noticeDate, date));
-  }
-  return notices;
+  const { supplyLeadDays, unopenedVialCount } = protocol;
+  if (supplyLeadDays === null) return notices;
+  const firstUncoveredAt = getSupplyCoverage(protocol, today)?.firstUncoveredAt;
+  if (!firstUncoveredAt) return notices;
+
+  const date = toDate(firstUncoveredAt);
+  const subject = `${unopenedVialCount}:${supplyLeadDays}`;
+  return [...notices, createNotice('supplyEnding', subject, addDays(date, -supplyLeadDays), date)];
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, gte, isNull, lt, max, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm';
 
 import { addDays, type LocalDate, type LocalDateTime } from '@/core/calendar';
 import { isScheduledItem } from '@/core/doseItem';
@@ -22,6 +22,28 @@ export function findDoseItem(db: Database, id: string): DoseItem | undefined {
 export function listPendingItems(db: Database, protocolId?: string): ScheduledItem[] {
   const isOfProtocol = protocolId === undefined ? undefined : eq(doseItems.protocolId, protocolId);
   return listItems(db, and(isOfProtocol, eq(doseItems.status, 'pending'))).filter(isScheduledItem);
+}
+
+/** Pending items at or before `time`, oldest first. */
+export function listPendingItemsUntil(db: Database, time: LocalDateTime): ScheduledItem[] {
+  return listItems(db, and(eq(doseItems.status, 'pending'), lte(entryAt, time))).filter(
+    isScheduledItem,
+  );
+}
+
+export function hasPendingItemAfter(
+  db: Database,
+  protocolId: string,
+  time: LocalDateTime,
+): boolean {
+  const isPending = and(eq(doseItems.protocolId, protocolId), eq(doseItems.status, 'pending'));
+  const rows = db
+    .select({ id: doseItems.id })
+    .from(doseItems)
+    .where(and(isPending, gt(entryAt, time)))
+    .limit(1)
+    .all();
+  return rows.length > 0;
 }
 
 export function listMissedItemsAfter(db: Database, time: LocalDateTime): DoseItem[] {

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 
-import type { LocalDate, LocalDateTime } from '@/core/calendar';
+import { compareTimes, type LocalDate, type LocalDateTime } from '@/core/calendar';
 import { getEntryTime } from '@/core/doseItem';
 import type { EntryFilter } from '@/core/history';
 import { SITES, type DoseItem, type Site } from '@/core/model';
@@ -9,10 +9,9 @@ import type { Database } from './database';
 import { doseItemColumns } from './doseItemQueries';
 import { doseItems } from './schema';
 
-/** Injected, skipped and missed items, newest first, starting below the entry `after`. */
-export function listEntries(
+function selectEntries(
   db: Database,
-  filter: EntryFilter,
+  filter: Omit<EntryFilter, 'protocolIds'> & { protocolId?: string },
   limit: number,
   after?: DoseItem,
 ): DoseItem[] {
@@ -23,7 +22,7 @@ export function listEntries(
     .where(
       and(
         filter.status ? eq(doseItems.status, filter.status) : ne(doseItems.status, 'pending'),
-        filter.protocolIds && inArray(doseItems.protocolId, filter.protocolIds),
+        filter.protocolId === undefined ? undefined : eq(doseItems.protocolId, filter.protocolId),
         filter.vialId === undefined ? undefined : eq(doseItems.vialId, filter.vialId),
         after && sql`(${entryAt}, ${id}) < (${getEntryTime(after)}, ${after.id})`,
       ),
@@ -31,6 +30,24 @@ export function listEntries(
     .orderBy(desc(entryAt), desc(id))
     .limit(limit)
     .all();
+}
+
+/** Injected, skipped and missed items, newest first, starting below the entry `after`. */
+export function listEntries(
+  db: Database,
+  filter: EntryFilter,
+  limit: number,
+  after?: DoseItem,
+): DoseItem[] {
+  if (!filter.protocolIds) return selectEntries(db, filter, limit, after);
+  // One page for each protocol, merged: with IN, SQLite sorts the whole history of each.
+  return filter.protocolIds
+    .flatMap((protocolId) => selectEntries(db, { ...filter, protocolId }, limit, after))
+    .sort(
+      (left, right) =>
+        compareTimes(getEntryTime(right), getEntryTime(left)) || compareTimes(right.id, left.id),
+    )
+    .slice(0, limit);
 }
 
 /** When each site was last used. One index seek a site, in place of a scan for GROUP BY. */

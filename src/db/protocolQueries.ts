@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { Peptide, ProtocolOverview } from '@/core/model';
+import type { Peptide, ProtocolOverview, ProtocolSummary } from '@/core/model';
 
 import type { Database } from './database';
 import { listPendingItems } from './doseItemQueries';
@@ -8,8 +8,8 @@ import { peptides, protocols, protocolTotals } from './schema';
 import { listOpenVials } from './vialQueries';
 
 /** Oldest first; every protocol unless `protocolId` is given. */
-export function listProtocolOverviews(db: Database, protocolId?: string): ProtocolOverview[] {
-  const rows = db
+export function listProtocolSummaries(db: Database, protocolId?: string): ProtocolSummary[] {
+  return db
     .select({
       ...getTableColumns(protocols),
       name: peptides.name,
@@ -22,9 +22,13 @@ export function listProtocolOverviews(db: Database, protocolId?: string): Protoc
     .where(protocolId === undefined ? undefined : eq(protocols.id, protocolId))
     .orderBy(sql`${protocols}.rowid`)
     .all();
-  const pendingItems = listPendingItems(db, protocolId);
+}
+
+/** Oldest first. */
+export function listProtocolOverviews(db: Database): ProtocolOverview[] {
+  const pendingItems = listPendingItems(db);
   const openVials = listOpenVials(db);
-  return rows.map((row) => ({
+  return listProtocolSummaries(db).map((row) => ({
     ...row,
     pendingItems: pendingItems.filter((item) => item.protocolId === row.id),
     openVial: openVials.find((vial) => vial.protocolId === row.id) ?? null,

@@ -1,13 +1,17 @@
 import { and, desc, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/core/calendar';
-import type { DoseItem, ProtocolOverview, Vial } from '@/core/model';
+import type { DoseItem, Vial } from '@/core/model';
 import { chooseVial, type VialChoice } from '@/core/vial';
 
 import type { Database } from './database';
 import { vials } from './schema';
 
-const NEWEST_FIRST = [desc(vials.openedAt), sql`${vials.closedAt} desc nulls first`];
+const NEWEST_FIRST = [
+  desc(vials.openedAt),
+  sql`${vials.closedAt} desc nulls first`,
+  sql`rowid desc`,
+];
 
 export function findVial(db: Database, id: string): Vial | undefined {
   return db.select().from(vials).where(eq(vials.id, id)).get();
@@ -15,6 +19,10 @@ export function findVial(db: Database, id: string): Vial | undefined {
 
 export function listOpenVials(db: Database): Vial[] {
   return db.select().from(vials).where(isNull(vials.closedAt)).all();
+}
+
+export function findOpenVial(db: Database, protocolId: string): Vial | undefined {
+  return listOpenVials(db).find((vial) => vial.protocolId === protocolId);
 }
 
 /** Newest first, so an open vial leads. */
@@ -47,14 +55,14 @@ function findVialOnDate(db: Database, protocolId: string, date: LocalDate): Vial
 /** The vial for injecting `item` on `date`; `item` is null for a new extra dose. */
 export function findVialChoice(
   db: Database,
-  protocol: ProtocolOverview,
+  protocolId: string,
   item: DoseItem | null,
   date: LocalDate,
 ): VialChoice | null {
   return chooseVial({
     isNewLog: item?.status !== 'injected',
     recordedVial: (item?.vialId && findVial(db, item.vialId)) || null,
-    vialOnDate: findVialOnDate(db, protocol.id, date) ?? null,
-    openVial: protocol.openVial,
+    vialOnDate: findVialOnDate(db, protocolId, date) ?? null,
+    openVial: findOpenVial(db, protocolId) ?? null,
   });
 }

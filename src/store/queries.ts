@@ -45,7 +45,7 @@ export function createQueries(db: Database, today: LocalDate): Queries {
     listTrendDays: () => listDayTotals(db, trendStart),
     findVial: (id) => findVial(db, id),
     listVials: (protocolId, limit) => listVials(db, protocolId, limit),
-    findVialChoice: (protocol, item, date) => findVialChoice(db, protocol, item, date),
+    findVialChoice: (protocol, item, date) => findVialChoice(db, protocol.id, item, date),
     countUncountedLogs: (protocolId, since) => listUncountedLogs(db, protocolId, since).length,
   };
 }

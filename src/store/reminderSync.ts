@@ -1,6 +1,7 @@
 import { planReminders, type PlannedReminder } from '@/core/reminderPlan';
 import type { Database } from '@/db/database';
 import { listReminderRefs, replaceReminderRefs, type ReminderRef } from '@/db/reminderRefQueries';
+import type { NotificationRequest } from '@/services/notifier';
 import type { Services } from '@/services/services';
 
 import type { AppState, ReminderStatus } from './appState';
@@ -46,10 +47,34 @@ export function createReminderSync(
   // Requests that the system accepted in this process, by id. It starts empty, so each launch
   // schedules everything again: a force-stop on Android removes alarms without notice.
   const acceptedRequests = new Map<string, string>();
+  let lastSyncMs = -Infinity;
+
+  /** Tries every request before it rejects, so that one refusal does not cost the later ones. */
+  async function scheduleRequests(requests: NotificationRequest[]): Promise<void> {
+    const errors: unknown[] = [];
+    for (const request of requests) {
+      const serializedRequest = JSON.stringify(request);
+      if (acceptedRequests.get(request.id) === serializedRequest) continue;
+      try {
+        await notifier.schedule(request);
+        acceptedRequests.set(request.id, serializedRequest);
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length === 0) return;
+    throw new Error(`The notifier refused ${errors.length} of ${requests.length} requests.`, {
+      cause: errors,
+    });
+  }
 
   async function applyPlan(isPermitted: boolean): Promise<number | null> {
     const state = getState();
     const now = clock.getNow();
+    // A clock that was set back makes notifications that have already fired due again.
+    if (now.epochMs < lastSyncMs) acceptedRequests.clear();
+    lastSyncMs = now.epochMs;
+
     const refs = listReminderRefs(db);
     const deliveredRefs = refs.filter((ref) => ref.fireAtMs <= now.epochMs);
     const { reminders, coveredUntilMs } = planReminders({
@@ -71,13 +96,7 @@ export function createReminderSync(
     const addedRefs = reminders.filter(({ id }) => !keptIds.has(id)).map(toReminderRef);
     replaceReminderRefs(db, obsoleteIds, addedRefs);
 
-    for (const reminder of reminders) {
-      const request = buildNotificationRequest(reminder, state);
-      const serializedRequest = JSON.stringify(request);
-      if (acceptedRequests.get(request.id) === serializedRequest) continue;
-      await notifier.schedule(request);
-      acceptedRequests.set(request.id, serializedRequest);
-    }
+    await scheduleRequests(reminders.map((reminder) => buildNotificationRequest(reminder, state)));
     return coveredUntilMs;
   }
 

@@ -67,7 +67,9 @@ function getNextToast<Value>(
   result: Commit<Value>,
   successToast: SuccessToast | null | undefined,
 ): ToastMessage | null {
-  if (successToast) {
+  // A repeated tap writes nothing, and must not replace the Undo of the first one.
+  const isRepeat = successToast?.canUndo && result.undoSteps.length === 0;
+  if (successToast && !isRepeat) {
     const { canUndo, ...content } = successToast;
     return { ...content, tone: 'success', undoSteps: canUndo ? result.undoSteps : undefined };
   }
