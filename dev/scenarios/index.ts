@@ -4,6 +4,7 @@ import type { Moment } from '@/core/moment';
 import type { Database } from '@/db/database';
 
 import { buildDemo } from './demo';
+import { buildLarge, buildThreeYears } from './longHistories';
 import { ScenarioBuilder } from './scenarioBuilder';
 
 interface Scenario {
@@ -23,6 +24,8 @@ export const SCENARIOS = {
   free: { isOnboarded: true, isPro: false, build: buildOneProtocol },
   pro: { isOnboarded: true, isPro: true, build: buildOneProtocol },
   demo: { isOnboarded: true, isPro: true, build: buildDemo },
+  threeYears: { isOnboarded: true, isPro: true, build: buildThreeYears },
+  large: { isOnboarded: true, isPro: true, build: buildLarge },
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

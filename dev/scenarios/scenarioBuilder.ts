@@ -1,30 +1,16 @@
-import { logDose, saveEntry, skipDose } from '@/commands/doseLogging';
+import { saveEntry, skipDose } from '@/commands/doseLogging';
 import { executeCommand, type Command } from '@/commands/executeCommand';
 import { createProtocol } from '@/commands/protocolEditing';
 import { startVial } from '@/commands/vialTracking';
 import { addDays, addMinutes, toDate, toDateTime, type LocalDateTime } from '@/core/calendar';
-import type { ProtocolOverview, ProtocolSettings, ScheduledItem, Site } from '@/core/model';
+import type { ProtocolOverview, ProtocolSettings, ScheduledItem } from '@/core/model';
 import { createMoment, toEpochMs, type Moment } from '@/core/moment';
 import { sortByScheduledAt } from '@/core/protocol';
 import type { Database } from '@/db/database';
 import { listProtocolOverviews } from '@/db/protocolQueries';
 
 import { DEFAULT_PROTOCOL_SETTINGS } from './defaultProtocolSettings';
-
-const SAMPLE_SITES: Site[] = [
-  'abdomenLeft',
-  'abdomenRight',
-  'thighLeft',
-  'abdomenLeft',
-  'thighRight',
-  'abdomenRight',
-  'armRight',
-  'abdomenLeft',
-  'gluteLeft',
-  'thighLeft',
-  'gluteRight',
-];
-const SAMPLE_NOTES = ['Travel day', 'Slight redness, gone in an hour', 'After the gym'];
+import { getSampleDose, type SampleDose } from './sampleDose';
 
 /** Replays a user's past through the real commands, on a clock that ends at `now`. */
 export class ScenarioBuilder {
@@ -47,13 +33,18 @@ export class ScenarioBuilder {
     );
   }
 
-  /** Moves to the start of the day `dayOffset` days from today, without recording any dose. */
+  /** Moves the clock without recording any dose. */
+  jumpTo(dateTime: LocalDateTime): void {
+    this.dateTime = dateTime;
+  }
+
+  /** Jumps to the start of the day `dayOffset` days from today. */
   jumpToDay(dayOffset: number): void {
-    this.dateTime = toDateTime(addDays(this.now.date, dayOffset));
+    this.jumpTo(toDateTime(addDays(this.now.date, dayOffset)));
   }
 
   jumpToNow(): void {
-    this.dateTime = this.now.dateTime;
+    this.jumpTo(this.now.dateTime);
   }
 
   /** Moves to the start of the day `dayOffset` days from today, recording the doses on the way. */
@@ -82,6 +73,11 @@ export class ScenarioBuilder {
     return listProtocolOverviews(this.db);
   }
 
+  /** The next dose of the sample pattern. The last 12 days have no skipped or missed dose. */
+  takeSampleDose(scheduledAt: LocalDateTime): SampleDose {
+    return getSampleDose(this.doseIndex++, scheduledAt < addDays(this.now.date, -12));
+  }
+
   private recordUntil(end: LocalDateTime): void {
     const visitedIds = new Set<string>();
     for (;;) {
@@ -95,30 +91,15 @@ export class ScenarioBuilder {
     this.dateTime = end;
   }
 
-  /** A fixed pattern: mostly on time, with a few late, skipped and missed doses in older weeks. */
-  private recordDose(item: ScheduledItem, end: LocalDateTime): void {
-    const index = this.doseIndex++;
-    const isOlder = item.scheduledAt < addDays(this.now.date, -12);
-    const delayMinutes = index % 11 === 10 ? 140 : (index * 7 + 4) % 19;
-    const loggedAt = addMinutes(item.scheduledAt, delayMinutes);
-    if (loggedAt > this.dateTime) this.dateTime = loggedAt < end ? loggedAt : end;
+  private recordDose({ id, scheduledAt, amount }: ScheduledItem, end: LocalDateTime): void {
+    const { status, delayMinutes, site, notes } = this.takeSampleDose(scheduledAt);
+    const delayedAt = addMinutes(scheduledAt, delayMinutes);
+    if (delayedAt > this.dateTime) this.dateTime = delayedAt < end ? delayedAt : end;
 
-    if (isOlder && index % 31 === 17) return;
-    if (isOlder && index % 43 === 9) this.run((context) => skipDose(context, item.id));
-    else if (index % 13 === 12) this.run((context) => logDose(context, item.id));
-    else this.recordDetailedDose(item, index);
-  }
-
-  private recordDetailedDose(item: ScheduledItem, index: number): void {
+    if (status === 'missed') return;
+    const details = { amount, loggedAt: this.dateTime, site, notes, usesVial: null };
     this.run((context) =>
-      saveEntry(context, item.id, {
-        status: 'injected',
-        amount: item.amount,
-        loggedAt: this.dateTime,
-        site: SAMPLE_SITES[index % SAMPLE_SITES.length] ?? null,
-        notes: SAMPLE_NOTES[index % 23] ?? '',
-        usesVial: null,
-      }),
+      status === 'skipped' ? skipDose(context, id) : saveEntry(context, id, { status, ...details }),
     );
   }
 }
