@@ -13,6 +13,8 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/__tests__/**/*.test.{ts,tsx,js}'],
+  // Reading a global is slow in Jest's sandbox, and Drizzle reads this one for every value.
+  sandboxInjectedGlobals: ['Object'],
   testTimeout: 60_000,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -82,6 +82,18 @@ export class TestApp {
     return requireValue(protocol, `Protocol ${protocolId}`);
   }
 
+  getProtocolSettings(protocolId?: string): ProtocolSettings {
+    const protocol = this.getProtocol(protocolId);
+    const entries = Object.entries(protocol).filter(
+      ([field]) => field in DEFAULT_PROTOCOL_SETTINGS,
+    );
+    return {
+      ...DEFAULT_PROTOCOL_SETTINGS,
+      ...Object.fromEntries(entries),
+      startAt: protocol.startAt,
+    };
+  }
+
   addProtocol(changes: Partial<ProtocolSettings> = {}, name = 'BPC-157'): string {
     const startAt = toDateTime(this.services.clock.getNow().date);
     const settings = { ...DEFAULT_PROTOCOL_SETTINGS, startAt, ...changes };
@@ -94,13 +106,21 @@ export class TestApp {
     protocolId?: string,
   ): ScheduleChangeQuestion | null {
     const protocol = this.getProtocol(protocolId);
-    const fields = [...Object.keys(DEFAULT_PROTOCOL_SETTINGS), 'startAt'];
-    const current = Object.fromEntries(
-      Object.entries(protocol).filter(([field]) => fields.includes(field)),
-    );
-    const settings = { ...current, ...changes } as ProtocolSettings;
+    const settings = { ...this.getProtocolSettings(protocolId), ...changes };
     const input = { name: protocol.name, settings };
     return this.unwrapResult(this.actions.updateProtocol(protocol.id, input, answers));
+  }
+
+  pauseProtocol(protocolId?: string): void {
+    this.unwrapResult(this.actions.pauseProtocol(this.getProtocol(protocolId).id));
+  }
+
+  resumeProtocol(protocolId?: string): void {
+    this.unwrapResult(this.actions.resumeProtocol(this.getProtocol(protocolId).id));
+  }
+
+  finishProtocol(protocolId?: string): void {
+    this.unwrapResult(this.actions.finishProtocol(this.getProtocol(protocolId).id));
   }
 
   listPendingTimes(protocolId?: string): LocalDateTime[] {
