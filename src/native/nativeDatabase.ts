@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { Database } from '@/db/database';
 
 import { getBackupExclusionModule } from '../../modules/backup-exclusion';
+import { withStatementCache } from './statementCache';
 
 const DATABASE_NAME = 'dosemark.db';
 
@@ -15,5 +16,5 @@ export async function openNativeDatabase(): Promise<Database> {
   if (Platform.OS === 'ios') {
     await getBackupExclusionModule().excludeFromBackup(defaultDatabaseDirectory);
   }
-  return drizzle(connection);
+  return drizzle(withStatementCache(connection));
 }

@@ -1,11 +1,14 @@
+import { sql } from 'drizzle-orm';
 import { Platform } from 'react-native';
 
 import { getBackupExclusionModule } from '../../../modules/backup-exclusion';
 import { openNativeDatabase } from '../nativeDatabase';
 
+const mockPrepareSync = jest.fn();
+
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/Documents/SQLite',
-  openDatabaseAsync: async (name) => ({ name }),
+  openDatabaseAsync: async () => ({ prepareSync: mockPrepareSync }),
 }));
 jest.mock('../../../modules/backup-exclusion');
 
@@ -16,6 +19,11 @@ function mockBackupExclusion(platform) {
   return excludeFromBackup;
 }
 
+beforeEach(() => {
+  mockPrepareSync.mockImplementation((source) => ({
+    executeSync: () => ({ getAllSync: () => [{ source }] }),
+  }));
+});
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -35,5 +43,15 @@ test('opening can be retried after the backup exclusion fails', async () => {
 
   const db = await openNativeDatabase();
 
-  expect(db.$client).toEqual({ name: 'dosemark.db' });
+  expect(db.all(sql`select 1`)).toEqual([{ source: 'select 1' }]);
+});
+
+test('a repeated query prepares one native statement', async () => {
+  mockBackupExclusion('android');
+  const db = await openNativeDatabase();
+  mockPrepareSync.mockClear();
+
+  for (const value of [1, 2, 3]) db.all(sql`select ${value}`);
+
+  expect(mockPrepareSync.mock.calls).toEqual([['select ?']]);
 });
