@@ -6,7 +6,7 @@ export const TOTAL_DOSES_RANGE = { min: 1, max: 999 };
 export const UNOPENED_VIALS_RANGE = { min: 0, max: 99 };
 export const SUPPLY_LEAD_DAYS_RANGE = { min: 1, max: 90 };
 const REMAINING_DOSES_RANGE = { min: 0, max: TOTAL_DOSES_RANGE.max };
-const USE_BY_DAYS_RANGE = { min: 0, max: 999 };
+export const USE_BY_DAYS_RANGE = { min: 0, max: 999 };
 const MAX_LOT_LENGTH = 40;
 
 export interface VialFormValues {
