@@ -13,6 +13,8 @@ export interface TestDatabase {
   selectRows(statement: string): Record<string, unknown>[];
   /** The content of the database file. */
   exportBytes(): Uint8Array;
+  /** Needed by a test that opens hundreds: Drizzle's sql.js driver leaks one statement per select. */
+  close(): void;
 }
 
 /** A real SQLite database in memory: empty and not migrated, or else a copy of `bytes`. */
@@ -37,6 +39,7 @@ export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDataba
         .flatMap(({ columns, values }) =>
           values.map((row) => Object.fromEntries(columns.map((name, index) => [name, row[index]]))),
         ),
+    close: () => connection.close(),
     exportBytes() {
       const exportedBytes = connection.export();
       // export() reopens the connection, which resets its pragmas.

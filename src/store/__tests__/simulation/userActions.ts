@@ -118,7 +118,7 @@ export const VIAL_ACTIONS = {
     if (result.isOk) model.startVial({ ...vial, id: result.value, protocolId });
   }),
   correctCount: defineAction(pickOpenVial, (app, vial, { valueIndex }, model) => {
-    const dosesRemaining = valueIndex % (vial.totalDoses + 1);
+    const dosesRemaining = pickValue([0, 1, vial.totalDoses], valueIndex);
     if (app.actions.updateVial(vial.id, { dosesRemaining }).isOk) {
       model.vials.find(({ id }) => id === vial.id).dosesRemaining = dosesRemaining;
     }
