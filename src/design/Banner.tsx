@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { TONE_COLORS, useTheme, type Tone } from './theme';
 import { radius, spacing } from './tokens';
 
+/** A longer message takes the full width, with the actions below it. */
+const INLINE_MESSAGE_LENGTH = 60;
+
 export interface BannerProps {
   message: string;
   icon: IconName;
@@ -19,9 +22,10 @@ export interface BannerProps {
 export function Banner({ message, icon, tone = 'warning', actions = [] }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { content, container } = TONE_COLORS[tone];
+  const isStacked = message.length > INLINE_MESSAGE_LENGTH || actions.length > 1;
   return (
     <Row wraps justify="flex-end" style={[styles.banner, { backgroundColor: colors[container] }]}>
-      <Cell minWidth={message.length > 60 ? 260 : 170}>
+      <Cell minWidth={170} style={isStacked && styles.fullWidth}>
         <Row gap="md" style={styles.message}>
           <Icon name={icon} color={content} size={18} />
           <Text variant="note" color={content} aria-live="polite">
@@ -30,7 +34,7 @@ export function Banner({ message, icon, tone = 'warning', actions = [] }: Banner
         </Row>
       </Cell>
       {actions.length > 0 && (
-        <Row wraps justify="flex-end">
+        <Row wraps justify="flex-end" style={isStacked && styles.stackedActions}>
           {actions.map((action) => (
             <Button key={action.label} {...action} variant="link" size="small" color={content} />
           ))}
@@ -47,5 +51,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     rowGap: 0,
   },
-  message: { paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.md, paddingRight: spacing.xs },
+  fullWidth: { flexBasis: '100%' },
+  stackedActions: { marginTop: -spacing.md },
 });

@@ -67,13 +67,16 @@ export function Button({
   );
 }
 
-type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant'> & { icon: IconName };
+type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'size'> & {
+  icon: IconName;
+};
 
 export function IconButton({
   label,
   onPress,
   icon,
   variant = 'surface',
+  size,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const { content, container } = VARIANTS[variant];
@@ -81,7 +84,11 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.iconButton, container && { backgroundColor: colors[container] }]}
+      style={[
+        styles.iconButton,
+        size === 'large' && styles.large,
+        container && { backgroundColor: colors[container] },
+      ]}
     >
       <Icon name={icon} color={content} />
     </Touchable>
@@ -105,7 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 18,
     paddingVertical: spacing.xs,
   },
-  large: { minHeight: 52 },
+  large: { minHeight: 52, minWidth: 52 },
   textOnly: { paddingHorizontal: spacing.sm },
   iconButton: { ...centeredPill, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

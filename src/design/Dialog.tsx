@@ -75,7 +75,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
   },
   dialog: {
     flexGrow: 0,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ColorRole } from './colors';
 import { Icon } from './Icon';
@@ -9,6 +9,11 @@ import { spacing, TOUCH_TARGET, type TextVariant } from './tokens';
 import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 108;
+const LONG_TEXT_WIDTH = 170;
+/** A longer title gets `LONG_TEXT_WIDTH`, which moves the controls below it. */
+const SHORT_TITLE_LENGTH = 30;
+/** At the default text size. */
+const NARROW_WINDOW_WIDTH = 350;
 
 interface ItemRowProps {
   title?: string;
@@ -18,6 +23,8 @@ interface ItemRowProps {
   /** A further line below the subtitle, cut off after two lines. */
   footnote?: string;
   leading?: ReactNode;
+  /** Leaves `leading` out in a narrow window, in favor of the text and the controls. */
+  isLeadingOptional?: boolean;
   /** Part of the row's own touch target, so it holds no control. */
   trailing?: ReactNode;
   /** Controls beside the row's touch target. They wrap below it when the text needs the width. */
@@ -33,16 +40,22 @@ export function ItemRow({
   subtitle,
   footnote,
   leading,
+  isLeadingOptional,
   trailing,
   controls,
   hasChevron,
   onPress,
 }: ItemRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const shownLeading =
+    isLeadingOptional && width / fontScale < NARROW_WINDOW_WIDTH ? null : leading;
+  const isTitleLong = title !== undefined && title.length > SHORT_TITLE_LENGTH;
+  const textWidth = isTitleLong ? LONG_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const content = (
     <Row gap="md" style={styles.content}>
-      {leading}
+      {shownLeading}
       <Row fills wraps style={styles.textAndTrailing}>
-        <Cell minWidth={MIN_TEXT_WIDTH}>
+        <Cell minWidth={textWidth}>
           {title !== undefined && (
             <Text variant={titleVariant} color={titleColor}>
               {title}
@@ -58,7 +71,10 @@ export function ItemRow({
   );
   return (
     <Row wraps justify="flex-end" style={styles.row}>
-      <Cell minWidth={MIN_TEXT_WIDTH + (leading ? TOUCH_TARGET + spacing.md : 0)}>
+      <Cell
+        minWidth={textWidth + (shownLeading ? TOUCH_TARGET + spacing.md : 0)}
+        style={styles.main}
+      >
         {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
       </Cell>
       {controls ? <Column style={styles.controls}>{controls}</Column> : null}
@@ -67,8 +83,10 @@ export function ItemRow({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { paddingVertical: spacing.md },
+  // Extends the touch target over the row's padding.
+  main: { marginVertical: -spacing.md },
   content: { minHeight: TOUCH_TARGET + spacing.xs, paddingVertical: spacing.md },
   textAndTrailing: { rowGap: spacing.xs },
-  controls: { maxWidth: '100%', paddingVertical: spacing.xs },
+  controls: { maxWidth: '100%' },
 });

@@ -53,11 +53,12 @@ function Hero({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return (
     <View>
-      <View style={[styles.overscroll, styles.heroTop]} />
-      <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={styles.hero}>
-        {children}
-      </LinearGradient>
-      <LinearGradient colors={[colors.headerBottom, colors.background]} style={styles.heroFade} />
+      <View style={styles.backdrop}>
+        <View style={[styles.overscroll, styles.heroTop]} />
+        <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={styles.gradient} />
+        <LinearGradient colors={[colors.headerBottom, colors.background]} style={styles.heroFade} />
+      </View>
+      <View style={styles.hero}>{children}</View>
     </View>
   );
 }
@@ -98,6 +99,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   raisedFooter: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.outline },
   heroTop: { backgroundColor: colors.headerTop },
   hero: { padding: spacing.lg, paddingTop: spacing.md },
+  // Behind a short header, the gradient continues below the first card's top edge.
+  backdrop: { position: 'absolute', width: '100%', height: '100%', minHeight: 220 },
+  gradient: { flex: 1 },
   overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 1000 },
   heroFade: {
     position: 'absolute',

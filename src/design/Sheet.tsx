@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ interface SheetProps {
   submitCount?: number;
   /** Set while a field at the end of the content has focus, to keep it above the keyboard. */
   isEndFocused?: boolean;
+  /** Stays below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,12 +44,15 @@ export function Sheet({
   onRequestClose,
   submitCount,
   isEndFocused,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const { contentRef, errorViews } = useErrorScroll(scrollRef, submitCount);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(bottom, spacing.lg);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -82,15 +87,26 @@ export function Sheet({
         handleComponent={Handle}
         onClose={onRequestClose}
       >
-        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-          <View
-            ref={contentRef}
-            collapsable={false}
-            style={[styles.content, { paddingBottom: Math.max(bottom, spacing.lg) }]}
-          >
-            <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
-          </View>
-        </BottomSheetScrollView>
+        {/* The sheet is as tall as the scroll content, so that content leaves room for the footer. */}
+        <View style={styles.body}>
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            >
+              <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+            </View>
+          </BottomSheetScrollView>
+          {footer ? (
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={[styles.footer, { paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </View>
       </BottomSheet>
     </View>
   );
@@ -111,5 +127,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.outlineStrong,
   },
+  body: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,5 +1,5 @@
 export const DOUBLE_TAP_MS = 400;
-const DOUBLE_TAP_DISTANCE = 24;
+export const DOUBLE_TAP_DISTANCE = 24;
 
 interface Tap {
   pageX: number;

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** Leaves room for the field above its message. */
-const FIELD_HEIGHT_ALLOWANCE = 150;
+/** Leaves room for the field and its heading above the message. */
+const FIELD_HEIGHT_ALLOWANCE = 220;
 
 /** The error messages that a form currently shows. */
 export const ErrorViewsContext = createContext<Set<View> | null>(null);

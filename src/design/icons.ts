@@ -1,6 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
-import Award from 'lucide-react-native/icons/award';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -17,7 +16,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Compass from 'lucide-react-native/icons/compass';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
@@ -28,7 +26,6 @@ import InfinityLoop from 'lucide-react-native/icons/infinity';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
-import Medal from 'lucide-react-native/icons/medal';
 import Moon from 'lucide-react-native/icons/moon';
 import Package from 'lucide-react-native/icons/package';
 import Pause from 'lucide-react-native/icons/pause';
@@ -40,7 +37,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -56,7 +52,6 @@ import Zap from 'lucide-react-native/icons/zap';
 export const ICONS = {
   alarmClock: AlarmClock,
   archive: Archive,
-  award: Award,
   bellOff: BellOff,
   bellRing: BellRing,
   calendar: Calendar,
@@ -73,7 +68,6 @@ export const ICONS = {
   clock: Clock,
   cloudOff: CloudOff,
   compass: Compass,
-  creditCard: CreditCard,
   crown: Crown,
   fileText: FileText,
   flag: Flag,
@@ -84,7 +78,6 @@ export const ICONS = {
   info: Info,
   list: List,
   lock: Lock,
-  medal: Medal,
   moon: Moon,
   package: Package,
   pause: Pause,
@@ -96,7 +89,6 @@ export const ICONS = {
   rotateCcw: RotateCcw,
   search: Search,
   searchX: SearchX,
-  send: Send,
   settings: Settings,
   shieldCheck: ShieldCheck,
   skipForward: SkipForward,

@@ -12,6 +12,9 @@ import { usePlatformInputs } from '../forms/platformInputs';
 import type { FormFields } from '../forms/useForm';
 import { SitePicker } from './SitePicker';
 
+/** A longer amount would be cut off beside the time, and takes a line of its own. */
+const SHORT_AMOUNT_LENGTH = 5;
+
 interface InjectionFieldsProps {
   form: FormFields<LogFormValues>;
   unit: DoseUnit;
@@ -25,7 +28,7 @@ export function InjectionFields({ form, unit }: InjectionFieldsProps): ReactNode
   return (
     <>
       <Row wraps align="flex-start">
-        <Cell minWidth={120}>
+        <Cell minWidth={form.values.amount.length > SHORT_AMOUNT_LENGTH ? 160 : 120}>
           <NumericField
             form={form}
             field="amount"

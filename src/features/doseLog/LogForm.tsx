@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { isAwaitingLog } from '@/core/doseItem';
 import { parseLogForm, type EntryInput } from '@/core/logForm';
 import type { DoseItem, ProtocolOverview } from '@/core/model';
-import { Button } from '@/design/Button';
+import { Button, IconButton } from '@/design/Button';
 import { Dialog } from '@/design/Dialog';
+import { Column, Row } from '@/design/Layout';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { Sheet } from '@/design/Sheet';
 import { Caption } from '@/design/Text';
@@ -91,6 +92,27 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
     return scheduledAt ? formatter.formatDayAndTime(scheduledAt) : sheetText.extraDose;
   };
 
+  const footer = (
+    <Row>
+      {item && item.status !== 'pending' && (
+        <IconButton
+          icon="trash"
+          variant="danger"
+          size="large"
+          label={sheetText.deleteEntry}
+          onPress={() => deleteEntry(item.id)}
+        />
+      )}
+      <Column fills>
+        <Button
+          size="large"
+          label={entry ? sheetText.saveChanges : sheetText.saveDose}
+          onPress={save}
+        />
+      </Column>
+    </Row>
+  );
+
   return (
     <Sheet
       label={sheetText.label}
@@ -98,6 +120,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
       onRequestClose={requestClose}
       submitCount={form.submitCount}
       isEndFocused={isNotesFocused}
+      footer={footer}
     >
       <SheetHeader
         tile={<ProtocolTile color={protocol.color} />}
@@ -115,7 +138,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
         />
       )}
       {entry?.scheduledAt && (
-        <>
+        <Column gap="xs">
           <Caption>{sheetText.scheduledFor(formatter.formatDayAndTime(entry.scheduledAt))}</Caption>
           <SegmentedControl
             label={sheetText.status}
@@ -124,7 +147,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
             getOptionLabel={(status) => sheetText.statuses[status]}
             onChange={(status) => form.update({ status })}
           />
-        </>
+        </Column>
       )}
       {isInjected && <InjectionFields form={form} unit={item?.unit ?? protocol.doseUnit} />}
       <TextField
@@ -141,20 +164,6 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
         onBlur={() => setIsNotesFocused(false)}
       />
       {isInjected && <LogVialNote form={form} protocol={protocol} item={item} />}
-      <Button
-        size="large"
-        label={entry ? sheetText.saveChanges : sheetText.saveDose}
-        onPress={save}
-      />
-      {item && item.status !== 'pending' && (
-        <Button
-          variant="link"
-          color="error"
-          icon="trash"
-          label={sheetText.deleteEntry}
-          onPress={() => deleteEntry(item.id)}
-        />
-      )}
       {isConfirmingDiscard && (
         <Dialog
           {...buildDiscardDialog(actions.closeLogSheet, () => setIsConfirmingDiscard(false))}

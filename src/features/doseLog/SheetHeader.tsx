@@ -17,7 +17,7 @@ export function SheetHeader({ tile, title, subtitle, onClose }: SheetHeaderProps
     <Row gap="md">
       {tile}
       <Column fills>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" numberOfLines={2}>
           {title}
         </Text>
         <Caption>{subtitle}</Caption>

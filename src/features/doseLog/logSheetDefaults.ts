@@ -1,8 +1,8 @@
-import { addDays, addMinutes } from '@/core/calendar';
+import { addDays } from '@/core/calendar';
 import { getEntryTime, isAwaitingLog, isScheduledItem, ON_TIME_MINUTES } from '@/core/doseItem';
 import type { LogFormValues } from '@/core/logForm';
 import type { DoseItem, ProtocolOverview, ScheduledItem } from '@/core/model';
-import type { Moment } from '@/core/moment';
+import { countMinutesUntil, type Moment } from '@/core/moment';
 import { getNextDueItem, listDueItems } from '@/core/protocol';
 import type { Formatter } from '@/i18n/format';
 import type { Queries } from '@/store/queries';
@@ -29,10 +29,13 @@ export function listLoggableItems(
   ];
 }
 
-/** The latest pending item that is due or would be on time; null stands for an extra dose. */
+/** The nearest pending item that is due or would be on time; null stands for an extra dose. */
 export function getDefaultItem(protocol: ProtocolOverview, now: Moment): DoseItem | null {
-  const latestOnTimeAt = addMinutes(now.dateTime, ON_TIME_MINUTES);
-  return protocol.pendingItems.findLast((item) => item.scheduledAt <= latestOnTimeAt) ?? null;
+  const getMinutesUntil = (item: ScheduledItem): number => countMinutesUntil(item.scheduledAt, now);
+  const [nearestItem] = protocol.pendingItems
+    .filter((item) => getMinutesUntil(item) <= ON_TIME_MINUTES)
+    .sort((left, right) => Math.abs(getMinutesUntil(left)) - Math.abs(getMinutesUntil(right)));
+  return nearestItem ?? null;
 }
 
 export function getLogFormDefaults(

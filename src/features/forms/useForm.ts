@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { FieldError, ParseResult } from '@/core/validation';
 import { describeFieldError } from '@/i18n/describeFieldError';
@@ -28,13 +29,17 @@ export function useForm<Values, Result>(
   const [values, setValues] = useState(defaultValues);
   const [submitCount, setSubmitCount] = useState(0);
 
-  const result = submitCount > 0 ? parse(values) : null;
-  const fieldErrors = result && !result.isValid ? result.errors : {};
-  const errors = Object.fromEntries(
-    Object.entries<FieldError>(fieldErrors).map(([field, error]) => [
-      field,
-      describeFieldError(error, formatter),
-    ]),
+  function describeErrors(result: ReturnType<typeof parse> | null): Record<string, string> {
+    const fieldErrors = result && !result.isValid ? result.errors : {};
+    return Object.fromEntries(
+      Object.entries<FieldError>(fieldErrors).map(([field, error]) => [
+        field,
+        describeFieldError(error, formatter),
+      ]),
+    );
+  }
+  const errors = describeErrors(
+    submitCount > 0 ? parse(values) : null,
   ) as FormFields<Values>['errors'];
 
   return {
@@ -47,7 +52,12 @@ export function useForm<Values, Result>(
     submit() {
       setSubmitCount((count) => count + 1);
       const submitted = parse(values);
-      return submitted.isValid ? submitted.value : null;
+      if (submitted.isValid) return submitted.value;
+      // iOS has no live regions, so the messages beside the fields are not read out by themselves.
+      AccessibilityInfo.announceForAccessibility(
+        Object.values(describeErrors(submitted)).join(' '),
+      );
+      return null;
     },
   };
 }

@@ -54,7 +54,9 @@ function EntryCell({ item, previous, next, layout }: EntryCellProps): ReactNode 
           <SectionHeading>{formatDay(time, 'long')}</SectionHeading>
         </View>
       )}
-      <View style={[styles.slice, startsCard && styles.top, endsCard && styles.bottom]}>
+      <View
+        style={[styles.slice, startsCard && styles.top, endsCard ? styles.bottom : styles.overlap]}
+      >
         {!startsCard && (hasCardPerDay || startsDay) && (
           <View style={styles.inset}>
             <Divider />
@@ -105,7 +107,7 @@ export function EntryList({ filter, layout, header, emptyContent }: EntryListPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark, elevation }) => {
+const useStyles = createThemedStyles(({ colors, isDark }) => {
   const borderWidth = isDark ? 1 : 0;
   return {
     content: { paddingBottom: SCROLL_END_PADDING },
@@ -124,8 +126,11 @@ const useStyles = createThemedStyles(({ colors, isDark, elevation }) => {
       borderTopLeftRadius: radius.card,
       borderTopRightRadius: radius.card,
     },
+    // Rounded row positions would otherwise leave a hairline between two slices.
+    overlap: { paddingBottom: 1, marginBottom: -1 },
     bottom: {
-      boxShadow: elevation.boxShadow,
+      // Falls below the slice only, since a card's shadow would also darken the slice above.
+      boxShadow: isDark ? undefined : '0 10px 12px -3px rgba(21, 60, 140, 0.07)',
       borderBottomWidth: borderWidth,
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,

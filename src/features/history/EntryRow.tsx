@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { toDate } from '@/core/calendar';
 import { getEntryTime } from '@/core/doseItem';
 import type { DoseItem } from '@/core/model';
 import { ItemRow } from '@/design/ItemRow';
@@ -8,6 +7,7 @@ import { joinDetails } from '@/i18n/format';
 import { text } from '@/i18n/text';
 import { useFormatter, useProtocol } from '@/store/hooks';
 
+import { describeDueDate } from '../doseLog/describeDueDate';
 import { MissedControls } from '../doseLog/MissedControls';
 import { OutcomeBadge } from '../doseLog/OutcomeBadge';
 import { ProtocolTile } from '../protocols/ProtocolTile';
@@ -22,15 +22,16 @@ interface EntryRowProps {
 export function EntryRow({ item, dateTitle, onPress }: EntryRowProps): ReactNode {
   const formatter = useFormatter();
   const protocol = useProtocol(item.protocolId);
-  const { amount, unit, loggedAt, scheduledAt, notes } = item;
+  const { amount, unit, loggedAt, notes } = item;
   const showsPeptide = dateTitle === undefined;
   const time = formatter.formatTime(getEntryTime(item));
   const site = item.site && text.doses.sites[item.site];
-  const isFromOtherDay = loggedAt && scheduledAt && toDate(loggedAt) !== toDate(scheduledAt);
+
   return (
     <>
       <ItemRow
         leading={showsPeptide && protocol && <ProtocolTile color={protocol.color} />}
+        isLeadingOptional
         title={dateTitle ?? protocol?.name}
         subtitle={joinDetails(
           formatter.formatDose(amount, unit),
@@ -39,7 +40,7 @@ export function EntryRow({ item, dateTitle, onPress }: EntryRowProps): ReactNode
         )}
         footnote={joinDetails(
           showsPeptide && site,
-          isFromOtherDay && text.doses.wasDue(formatter.formatDate(scheduledAt, 'short')),
+          describeDueDate(item, formatter),
           notes && text.history.quote(notes),
         )}
         trailing={<OutcomeBadge item={item} />}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DividedList } from '@/design/Card';
 import { Chip } from '@/design/Chip';
 import { Dialog } from '@/design/Dialog';
+import { TabHeader } from '@/design/Headers';
 import { Icon } from '@/design/Icon';
 import { ItemRow } from '@/design/ItemRow';
 import { Row } from '@/design/Layout';
@@ -25,6 +26,7 @@ interface HistoryFiltersProps {
   onChange(filters: Filters): void;
 }
 
+/** History's header, with the peptide filter beside the title and the status filter below it. */
 export function HistoryFilters({ value, onChange }: HistoryFiltersProps): ReactNode {
   const protocols = useAppState((state) => state.protocols);
   const [isChoosingPeptide, setIsChoosingPeptide] = useState(false);
@@ -42,33 +44,38 @@ export function HistoryFilters({ value, onChange }: HistoryFiltersProps): ReactN
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
+      <TabHeader
+        title={text.common.tabs.history}
+        action={
+          <Chip
+            label={selectedName}
+            aria-label={text.history.peptideFilter(selectedName)}
+            trailingIcon="chevronDown"
+            isSelected={selectedId !== null}
+            onPress={() => setIsChoosingPeptide(true)}
+            style={styles.peptideChip}
+          />
+        }
+      />
+      <Row
+        wraps
+        gap="xs"
+        role="radiogroup"
+        aria-label={text.history.statusFilter}
+        style={styles.statuses}
       >
-        <Chip
-          label={selectedName}
-          aria-label={text.history.peptideFilter(selectedName)}
-          trailingIcon="chevronDown"
-          isSelected={selectedId !== null}
-          onPress={() => setIsChoosingPeptide(true)}
-          style={styles.peptideChip}
-        />
-        <Row role="radiogroup" aria-label={text.history.statusFilter}>
-          {STATUS_OPTIONS.map((status) => (
-            <Chip
-              key={status}
-              role="radio"
-              aria-checked={status === value.status}
-              label={text.history.statuses[status]}
-              isSelected={status === value.status}
-              onPress={() => onChange({ ...value, status })}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+        {STATUS_OPTIONS.map((status) => (
+          <Chip
+            key={status}
+            role="radio"
+            aria-checked={status === value.status}
+            label={text.history.statuses[status]}
+            isSelected={status === value.status}
+            onPress={() => onChange({ ...value, status })}
+            style={styles.statusChip}
+          />
+        ))}
+      </Row>
       {isChoosingPeptide && (
         <Dialog
           title={text.history.choosePeptide}
@@ -93,7 +100,7 @@ export function HistoryFilters({ value, onChange }: HistoryFiltersProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  peptideChip: { maxWidth: 220 },
+  peptideChip: { maxWidth: '100%' },
+  statuses: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  statusChip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -28,9 +28,14 @@ export function HistoryScreen(): ReactNode {
       ? { label: text.protocols.detail.logDose, onPress: () => openLogSheet({}) }
       : { label: text.protocols.addPeptide, onPress: addPeptide };
 
+  const header = hasEntries ? (
+    <HistoryFilters value={filters} onChange={setFilters} />
+  ) : (
+    <TabHeader title={text.common.tabs.history} />
+  );
+
   return (
-    <ScreenFrame header={<TabHeader title={text.common.tabs.history} />}>
-      {hasEntries && <HistoryFilters value={filters} onChange={setFilters} />}
+    <ScreenFrame header={header}>
       <EntryList
         layout="allProtocols"
         filter={{

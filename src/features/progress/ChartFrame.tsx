@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconTile } from '@/design/Icon';
+import type { IconName } from '@/design/icons';
+import { Row } from '@/design/Layout';
+import { Text } from '@/design/Text';
 import { useMeasuredWidth } from '@/design/useMeasuredWidth';
 
 interface ChartFrameProps {
@@ -23,6 +27,17 @@ export function ChartFrame({ summary, height, children }: ChartFrameProps): Reac
     >
       {width > 0 && children(width)}
     </View>
+  );
+}
+
+export function EmptyChart({ icon, message }: { icon: IconName; message: string }): ReactNode {
+  return (
+    <Row gap="md">
+      <IconTile name={icon} />
+      <Text variant="note" color="textSecondary">
+        {message}
+      </Text>
+    </Row>
   );
 }
 

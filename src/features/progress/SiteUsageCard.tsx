@@ -11,7 +11,7 @@ import { useTheme } from '@/design/theme';
 import { text } from '@/i18n/text';
 
 import { useFocusedQueries } from '../shell/useFocusedQueries';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, EmptyChart } from './ChartFrame';
 
 const sitesText = text.progress.sites;
 const REGIONS = ['arm', 'abdomen', 'thigh', 'glute', 'other'] as const;
@@ -97,20 +97,22 @@ export function SiteUsageCard(): ReactNode {
 
   return (
     <Card title={sitesText.title} note={text.progress.lastDays(TREND_WINDOW_DAYS)}>
-      <ChartFrame summary={summary} height={PLOT_HEIGHT + 34}>
-        {(width) => <SiteBars counts={counts} getColor={getColor} width={width} />}
-      </ChartFrame>
       {Object.keys(counts).length === 0 ? (
-        <Caption>{sitesText.empty}</Caption>
+        <EmptyChart icon="personStanding" message={sitesText.empty} />
       ) : (
-        <Row gap="md">
-          {sides.map(({ label, color }) => (
-            <Row key={label} gap="xs">
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-              <Caption>{label}</Caption>
-            </Row>
-          ))}
-        </Row>
+        <>
+          <ChartFrame summary={summary} height={PLOT_HEIGHT + 34}>
+            {(width) => <SiteBars counts={counts} getColor={getColor} width={width} />}
+          </ChartFrame>
+          <Row gap="md">
+            {sides.map(({ label, color }) => (
+              <Row key={label} gap="xs">
+                <View style={[styles.swatch, { backgroundColor: color }]} />
+                <Caption>{label}</Caption>
+              </Row>
+            ))}
+          </Row>
+        </>
       )}
     </Card>
   );

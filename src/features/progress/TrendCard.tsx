@@ -5,7 +5,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { addDays } from '@/core/calendar';
 import { listWeeklyAdherence, TREND_WINDOW_DAYS, type WeeklyAdherence } from '@/core/progress';
 import { Card } from '@/design/Card';
-import { Caption, Text } from '@/design/Text';
+import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { typography } from '@/design/tokens';
 import { formatPercent } from '@/i18n/format';
@@ -13,7 +13,7 @@ import { text } from '@/i18n/text';
 import { useAppState, useFormatter, useToday } from '@/store/hooks';
 
 import { useFocusedQueries } from '../shell/useFocusedQueries';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, EmptyChart } from './ChartFrame';
 
 const trendText = text.progress.trend;
 const PLOT_HEIGHT = 96;
@@ -66,7 +66,7 @@ function TrendLine({ weeks, width }: { weeks: WeeklyAdherence[]; width: number }
         xAxisColor={colors.outline}
         yAxisThickness={0}
         yAxisLabelWidth={AXIS_WIDTH}
-        yAxisLabelSuffix="%"
+        yAxisLabelTexts={[0, 0.5, 1].map(formatPercent)}
         yAxisTextStyle={[typography.small, { color: colors.textSecondary }]}
       />
       {listMonthStarts(weeks).map(({ index, date }) => (
@@ -98,10 +98,13 @@ export function TrendCard(): ReactNode {
     .join('. ');
   return (
     <Card title={trendText.title} note={text.progress.lastDays(TREND_WINDOW_DAYS)}>
-      <ChartFrame summary={summary} height={FRAME_HEIGHT}>
-        {(width) => <TrendLine weeks={weeks} width={width} />}
-      </ChartFrame>
-      {weeks.every(({ adherence }) => adherence === null) && <Caption>{trendText.empty}</Caption>}
+      {weeks.every(({ adherence }) => adherence === null) ? (
+        <EmptyChart icon="chart" message={trendText.empty} />
+      ) : (
+        <ChartFrame summary={summary} height={FRAME_HEIGHT}>
+          {(width) => <TrendLine weeks={weeks} width={width} />}
+        </ChartFrame>
+      )}
     </Card>
   );
 }

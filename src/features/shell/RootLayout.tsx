@@ -35,7 +35,8 @@ export function RootLayout(): ReactNode {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Column fills aria-hidden={logSheet !== null}>
+      {/* Were this view flattened, a change of aria-hidden would re-parent the native stack. */}
+      <Column fills collapsable={false} aria-hidden={logSheet !== null}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isOnboarded}>
             {LOGBOOK_ROUTES.map((name) => (

@@ -12,6 +12,8 @@ export function useNotificationNavigation(): void {
     clearNavigationTarget();
     if (target.kind === 'dose') openLogSheet({ doseItemId: target.doseItemId });
     else if (target.kind === 'vial') router.navigate(`/protocols/${target.protocolId}/vial`);
-    else router.dismissTo('/');
+    // With no screen to dismiss, dismissTo leaves the current tab selected.
+    else if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
   }, [target, clearNavigationTarget, openLogSheet]);
 }

@@ -14,6 +14,7 @@ import { joinDetails } from '@/i18n/format';
 import { text } from '@/i18n/text';
 import { useActions, useAppState, useFormatter, useProtocol, useToday } from '@/store/hooks';
 
+import { describeDueDate } from '../doseLog/describeDueDate';
 import { MissedControls } from '../doseLog/MissedControls';
 import { OutcomeBadge } from '../doseLog/OutcomeBadge';
 import { PendingControls } from '../doseLog/PendingControls';
@@ -44,7 +45,9 @@ function DoseRow({ item, isPrimary }: { item: DoseItem; isPrimary: boolean }): R
     <Column>
       <ItemRow
         leading={<ProtocolTile color={protocol.color} />}
+        isLeadingOptional
         title={protocol.name}
+        footnote={describeDueDate(item, formatter)}
         subtitle={
           <>
             {details}

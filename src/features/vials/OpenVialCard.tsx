@@ -23,7 +23,7 @@ import { VialWarningBanner } from './VialWarningBanner';
 
 const vialText = text.vials;
 
-function VialFacts({ vial }: { vial: Vial }): ReactNode {
+function VialFacts({ vial, isUseBySoon }: { vial: Vial; isUseBySoon: boolean }): ReactNode {
   const { formatDate } = useFormatter();
   const daysLeft = countDaysBetween(useToday(), vial.useBy);
   return (
@@ -45,7 +45,11 @@ function VialFacts({ vial }: { vial: Vial }): ReactNode {
       {daysLeft < 0 ? (
         <Badge tone="error" icon="circleAlert" label={vialText.expired} />
       ) : (
-        <Badge tone="neutral" icon="hourglass" label={vialText.daysToUseBy(daysLeft)} />
+        <Badge
+          tone={isUseBySoon ? 'warning' : 'neutral'}
+          icon="hourglass"
+          label={vialText.daysToUseBy(daysLeft)}
+        />
       )}
     </Cell>
   );
@@ -68,9 +72,9 @@ export function OpenVialCard({ protocol, vial, onStartVial }: OpenVialCardProps)
 
   return (
     <Card>
-      <Row wraps gap="xl" style={styles.summary}>
+      <Row wraps gap="lg" style={styles.summary}>
         <VialLevel vial={vial} color={protocol.color} height={152} />
-        <VialFacts vial={vial} />
+        <VialFacts vial={vial} isUseBySoon={warning?.kind === 'useBySoon'} />
       </Row>
       {forecast && <VialTimeline vial={vial} forecast={forecast} color={protocol.color} />}
       {warning && <VialWarningBanner warning={warning} />}

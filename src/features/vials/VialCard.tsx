@@ -29,7 +29,11 @@ function VialStatus({ protocol }: { protocol: ProtocolOverview }): ReactNode {
     <>
       {warning && <VialWarningBanner warning={warning} />}
       {leftoverCount > 0 && warning?.kind !== 'expired' && (
-        <Banner icon="calendarClock" message={vialText.forecast.leftAtUseBy(leftoverCount)} />
+        <Banner
+          icon="calendarClock"
+          tone={warning ? 'neutral' : 'warning'}
+          message={vialText.forecast.leftAtUseBy(leftoverCount)}
+        />
       )}
       {protocol.state === 'paused' && (
         <Banner icon="pause" tone="neutral" message={vialText.forecast.paused} />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/design/Button';
@@ -16,6 +16,7 @@ import { useActions, useFormatter, useProtocol } from '@/store/hooks';
 import { EntryList } from '../history/EntryList';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useFocusedQueries } from '../shell/useFocusedQueries';
+import { useLastDefined } from '../shell/useLastDefined';
 import { RequirePro } from './RequirePro';
 import { VialRow } from './VialRow';
 
@@ -25,7 +26,8 @@ function VialRecord(): ReactNode {
   const { deleteVial } = useActions();
   const { formatDate } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const vial = useFocusedQueries().findVial(id);
+  const queries = useFocusedQueries();
+  const vial = useLastDefined(useMemo(() => queries.findVial(id), [queries, id]));
   const protocol = useProtocol(vial?.protocolId);
   if (!vial || !protocol) return <NotFoundScreen />;
 

@@ -7,7 +7,7 @@ import { joinDetails } from '@/i18n/format';
 import { text } from '@/i18n/text';
 import { useFormatter } from '@/store/hooks';
 
-import { VialLevel } from './VialLevel';
+import { VialTile } from './VialLevel';
 
 interface VialRowProps {
   vial: Vial;
@@ -22,7 +22,7 @@ export function VialRow({ vial, color, onPress }: VialRowProps): ReactNode {
   const openedDate = formatDate(openedAt, 'short');
   return (
     <ItemRow
-      leading={<VialLevel vial={vial} color={color} height={44} />}
+      leading={<VialTile vial={vial} color={color} />}
       title={
         closedAt
           ? `${openedDate} – ${formatDate(closedAt, 'short')}`

@@ -54,7 +54,7 @@ export function VialTimeline({ vial, forecast, color }: VialTimelineProps): Reac
           width: DOT_SIZE,
         })),
   );
-  const markers: { label: string; role: ColorRole; x: number; labelX: number }[] = [
+  const markers: { label: string; role: ColorRole; x: number | null; labelX: number }[] = [
     { label: text.common.today, role: 'textPrimary', x: layout.todayX, labelX: layout.todayLabelX },
     { label: timelineText.useBy, role: 'warning', x: layout.useByX, labelX: layout.useByLabelX },
   ];
@@ -78,20 +78,25 @@ export function VialTimeline({ vial, forecast, color }: VialTimelineProps): Reac
             />
           ))}
         {width > 0 &&
-          markers.map(({ label, role, x, labelX }) => (
-            <View key={role} style={StyleSheet.absoluteFill}>
-              <Text
-                variant="smallStrong"
-                color={role}
-                align="center"
-                maxFontSizeMultiplier={1.2}
-                style={[styles.markerLabel, { left: labelX }]}
-              >
-                {label}
-              </Text>
-              <View style={[styles.markerLine, { left: x - 1, backgroundColor: colors[role] }]} />
-            </View>
-          ))}
+          markers.map(
+            ({ label, role, x, labelX }) =>
+              x !== null && (
+                <View key={role} style={StyleSheet.absoluteFill}>
+                  <Text
+                    variant="smallStrong"
+                    color={role}
+                    align="center"
+                    maxFontSizeMultiplier={1.2}
+                    style={[styles.markerLabel, { left: labelX }]}
+                  >
+                    {label}
+                  </Text>
+                  <View
+                    style={[styles.markerLine, { left: x - 1, backgroundColor: colors[role] }]}
+                  />
+                </View>
+              ),
+          )}
       </View>
       <Row justify="space-between">
         <Caption>{formatDate(vial.openedAt, 'short')}</Caption>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { LocalDate } from '@/core/calendar';
 import type { ProtocolOverview } from '@/core/model';
@@ -8,13 +7,11 @@ import { getVialForecast } from '@/core/vialForecast';
 import { getVialWarning, type VialWarning } from '@/core/vialWarning';
 import { ListCard } from '@/design/Card';
 import { ItemRow } from '@/design/ItemRow';
-import { Column } from '@/design/Layout';
-import { TOUCH_TARGET } from '@/design/tokens';
 import { joinDetails, type Formatter } from '@/i18n/format';
 import { text } from '@/i18n/text';
 import { useAppState, useFormatter, useIsPro, useToday } from '@/store/hooks';
 
-import { VialLevel } from './VialLevel';
+import { VialTile } from './VialLevel';
 
 function describeWarningDetail(
   protocol: ProtocolOverview,
@@ -55,11 +52,7 @@ export function VialWarningList(): ReactNode {
       {rows.map(({ protocol, warning }) => (
         <ItemRow
           key={protocol.id}
-          leading={
-            <Column align="center" style={styles.art}>
-              <VialLevel vial={warning.vial} color={protocol.color} height={48} />
-            </Column>
-          }
+          leading={<VialTile vial={warning.vial} color={protocol.color} />}
           title={text.vials.warnings.headlines[warning.kind](protocol.name)}
           subtitle={describeWarningDetail(protocol, warning, today, formatter)}
           hasChevron
@@ -69,7 +62,3 @@ export function VialWarningList(): ReactNode {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  art: { width: TOUCH_TARGET },
-});

@@ -10,7 +10,8 @@ export interface TimelineLayout {
   runs: { kind: DoseKind; startX: number; count: number }[];
   slotWidth: number;
   todayX: number;
-  useByX: number;
+  /** Null when the vial runs out first, since the date then lies beyond the timeline. */
+  useByX: number | null;
   todayLabelX: number;
   useByLabelX: number;
 }
@@ -19,13 +20,14 @@ export const LABEL_WIDTH = 52;
 const EDGE_INSET = 4;
 
 /** The left edges of two labels centred on `leftX` and `rightX`, kept apart and inside `width`. */
-function positionLabels(leftX: number, rightX: number, width: number): [number, number] {
+function positionLabels(leftX: number, rightX: number | null, width: number): [number, number] {
+  const clampLabel = (x: number, min: number, max: number): number =>
+    Math.min(Math.max(x - LABEL_WIDTH / 2, min), max - LABEL_WIDTH);
+  if (rightX === null) return [clampLabel(leftX, 0, width), width];
   const overlap = Math.max(0, LABEL_WIDTH - (rightX - leftX));
-  const left = leftX - LABEL_WIDTH / 2 - overlap / 2;
-  const right = rightX - LABEL_WIDTH / 2 + overlap / 2;
   return [
-    Math.min(Math.max(left, 0), width - 2 * LABEL_WIDTH),
-    Math.min(Math.max(right, LABEL_WIDTH), width - LABEL_WIDTH),
+    clampLabel(leftX - overlap / 2, 0, width - LABEL_WIDTH),
+    clampLabel(rightX + overlap / 2, LABEL_WIDTH, width),
   ];
 }
 
@@ -56,7 +58,8 @@ export function layOutTimeline(
     .filter((run) => run.count > 0);
 
   const todayX = getSlotX(used);
-  const useByX = getSlotX(used + covered);
+  const showsUseBy = isExpired || forecast.dosesLeftAtUseBy > 0;
+  const useByX = showsUseBy ? getSlotX(used + covered) : null;
   const [firstLabelX, secondLabelX] = positionLabels(todayX, useByX, width);
   return {
     counts,

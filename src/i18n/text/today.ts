@@ -9,7 +9,7 @@ export const todayText = {
   scheduledDose: 'Your scheduled dose is',
   dueNow: 'Due now',
   overdueBy: 'Overdue by',
-  moreDue: (count: number): string => `+${count} more`,
+  moreDue: (count: number): string => `+${count}\u00a0more`,
   nothingScheduled: 'Nothing is scheduled',
   allPaused: 'Paused',
   allPausedHint: 'Resume whenever you’re ready',

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import type { ProtocolOverview } from '@/core/model';
 import { Button, IconButton } from '@/design/Button';
-import { ListCard, SectionHeading } from '@/design/Card';
+import { ListCard } from '@/design/Card';
 import { BackHeader } from '@/design/Headers';
 import { IconTile } from '@/design/Icon';
 import { ItemRow } from '@/design/ItemRow';
-import { Column, Row } from '@/design/Layout';
+import { Cell, Column, Row } from '@/design/Layout';
 import { ScreenFrame } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
@@ -25,6 +25,7 @@ import { ProtocolActions } from './ProtocolActions';
 import { ScheduleCard } from './ScheduleCard';
 
 const detailText = text.protocols.detail;
+const SHORT_NAME_LENGTH = 30;
 
 function ProtocolSummary({ protocol }: { protocol: ProtocolOverview }): ReactNode {
   const { openLogSheet } = useActions();
@@ -33,10 +34,15 @@ function ProtocolSummary({ protocol }: { protocol: ProtocolOverview }): ReactNod
   return (
     <Column gap="md">
       <Column style={styles.heading}>
-        <Row wraps justify="space-between">
-          <Text variant="title" role="heading">
-            {protocol.name}
-          </Text>
+        <Row wraps>
+          <Cell minWidth={170}>
+            <Text
+              variant={protocol.name.length > SHORT_NAME_LENGTH ? 'heading' : 'title'}
+              role="heading"
+            >
+              {protocol.name}
+            </Text>
+          </Cell>
           <PhaseBadge protocol={protocol} />
         </Row>
         <Text color="textSecondary">
@@ -50,7 +56,9 @@ function ProtocolSummary({ protocol }: { protocol: ProtocolOverview }): ReactNod
       <VialCard protocol={protocol} />
       <ProtocolActions protocol={protocol} />
       <Row wraps justify="space-between">
-        <SectionHeading>{detailText.history}</SectionHeading>
+        <Text variant="strong" role="heading" style={styles.heading}>
+          {detailText.history}
+        </Text>
         <Button
           variant="link"
           size="small"

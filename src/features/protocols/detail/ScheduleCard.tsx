@@ -41,6 +41,7 @@ function PendingRow({ protocol, item }: PendingRowProps): ReactNode {
   return (
     <ItemRow
       leading={<ProtocolTile color={protocol.color} icon="clock" />}
+      isLeadingOptional
       title={useFormatter().formatDayAndTime(item.scheduledAt)}
       subtitle={describeTiming(countMinutesUntil(item.scheduledAt, now))}
       controls={

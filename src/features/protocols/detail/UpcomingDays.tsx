@@ -6,23 +6,30 @@ import type { ProtocolOverview } from '@/core/model';
 import { listPlannedItems } from '@/core/protocol';
 import { isOffPhase } from '@/core/schedule';
 import { applyOpacity } from '@/design/colors';
+import { Icon } from '@/design/Icon';
 import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { getWeekdayName } from '@/i18n/describeSchedule';
 import { text } from '@/i18n/text';
-import { useFormatter, useToday } from '@/store/hooks';
+import { useAppState, useFormatter, useToday } from '@/store/hooks';
 
 const DAY_COUNT = 14;
 const MAX_DOT_COUNT = 3;
 const MAX_FONT_SCALE = 1.3;
 
-/** Two weeks from today: a dot for each planned dose, and the word "Off" on a cycle's off days. */
+/** Two weeks from today: a dot for a planned dose, a check for a logged one, "Off" on off days. */
 export function UpcomingDays({ protocol }: { protocol: ProtocolOverview }): ReactNode {
   const accent = useTheme().accents[protocol.color];
   const formatter = useFormatter();
   const dates = listDates(useToday(), DAY_COUNT);
-  const plannedTimes = listPlannedItems(protocol).map((item) => item.scheduledAt);
+  const injectedTimes = useAppState((state) => state.todayItems)
+    .filter(({ protocolId, status }) => protocolId === protocol.id && status === 'injected')
+    .flatMap(({ scheduledAt }) => scheduledAt ?? []);
+  const doseTimes = [
+    ...injectedTimes,
+    ...listPlannedItems(protocol).map((item) => item.scheduledAt),
+  ];
   const { upcoming, offDay, dayLabel } = text.protocols.detail;
 
   return (
@@ -40,7 +47,7 @@ export function UpcomingDays({ protocol }: { protocol: ProtocolOverview }): Reac
         </View>
       ))}
       {dates.map((date) => {
-        const times = plannedTimes.filter((time) => toDate(time) === date);
+        const times = doseTimes.filter((time) => toDate(time) === date);
         const isOff = times.length === 0 && isOffPhase(protocol, date);
         const label = dayLabel(formatter.formatDate(date), times.map(formatter.formatTime), isOff);
         return (
@@ -64,9 +71,15 @@ export function UpcomingDays({ protocol }: { protocol: ProtocolOverview }): Reac
                     {offDay}
                   </Text>
                 )}
-                {times.slice(0, MAX_DOT_COUNT).map((time) => (
-                  <View key={time} style={[styles.dot, { backgroundColor: accent }]} />
-                ))}
+                {times
+                  .slice(0, MAX_DOT_COUNT)
+                  .map((time) =>
+                    injectedTimes.includes(time) ? (
+                      <Icon key={time} name="check" tint={accent} size={12} />
+                    ) : (
+                      <View key={time} style={[styles.dot, { backgroundColor: accent }]} />
+                    ),
+                  )}
               </View>
             </View>
           </View>
@@ -86,6 +99,12 @@ const styles = StyleSheet.create({
   // Just under a seventh, so that rounding never pushes the last cell to the next line.
   cell: { width: '14.28%', padding: spacing.xxs },
   day: { alignItems: 'center', paddingTop: spacing.xs, borderRadius: radius.field - spacing.xxs },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 16 },
-  dot: { width: 6, height: 6, marginBottom: spacing.xs, borderRadius: radius.round },
+  marks: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    height: 18,
+    paddingBottom: spacing.xs,
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.round },
 });

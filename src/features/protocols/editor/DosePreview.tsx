@@ -39,7 +39,7 @@ export function DosePreview({ values, protocol }: DosePreviewProps): ReactNode {
     <Caption align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
       {protocol ? editorText.nextDoses : editorText.firstDoses}{' '}
       <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
-        {joinDetails(...labels)}
+        {joinDetails(...labels.map((label) => label.replace(/ /g, '\u00a0')))}
       </Text>
       {isSameTime && ` ${editorText.allAt(formatter.formatTime(firstTime))}`}
     </Caption>
