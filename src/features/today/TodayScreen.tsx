@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/design/Screen';
@@ -15,12 +15,14 @@ import { TodayHeader } from './TodayHeader';
 /** A widget links to a dose as `/?doseItemId=...`. */
 function useLinkedDose(): void {
   const { openLogSheet } = useActions();
+  // `router.setParams` throws when the link launches the app, since the router is not ready yet.
+  const navigation = useNavigation<{ setParams(params: { doseItemId: undefined }): void }>();
   const { doseItemId } = useLocalSearchParams<{ doseItemId?: string }>();
   useEffect(() => {
     if (!doseItemId) return;
     openLogSheet({ doseItemId });
-    router.setParams({ doseItemId: undefined });
-  }, [doseItemId, openLogSheet]);
+    navigation.setParams({ doseItemId: undefined });
+  }, [doseItemId, navigation, openLogSheet]);
 }
 
 export function TodayScreen(): ReactNode {
