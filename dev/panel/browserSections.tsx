@@ -5,6 +5,7 @@ import { createMoment } from '@/core/moment';
 import type { NotificationRequest } from '@/services/notifier';
 
 import type { BrowserFakes } from '../devEnvironment';
+import { createNamedZone } from '../fakeClock';
 import type { FakeNotifierOptions } from '../fakeNotifier';
 import { PanelButton, PanelLine, PanelSection } from './PanelControls';
 
@@ -15,6 +16,8 @@ const CLOCK_STEPS = {
   '+1 day': MINUTES_PER_DAY,
   '+1 week': 7 * MINUTES_PER_DAY,
 };
+const ZONE_NAMES = ['America/Los_Angeles', 'America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
+
 const DOSE_ACTIONS = ['open', 'log', 'skip'] as const;
 
 /** The controls for the clock, the notifier and the database, which only the browser fakes. */
@@ -28,7 +31,10 @@ export function renderBrowserSections({
   const { dateTime, zone } = clock.getNow();
   const pending = notifier.listPending();
   const delivered = notifier.listDelivered();
-  const [nextRequest] = pending;
+  const advanceToNextNotification = (): void => {
+    const [nextRequest] = notifier.listPending();
+    if (nextRequest) clock.setEpochMs(nextRequest.fireAt.getTime());
+  };
   const describeRequest = ({ fireAt, title, body }: NotificationRequest): string =>
     `${createMoment(fireAt.getTime(), zone).dateTime}  ${title}: ${body}`;
   const setOptions = (changes: Partial<FakeNotifierOptions>): void => {
@@ -48,13 +54,19 @@ export function renderBrowserSections({
             onPress={() => clock.advanceMinutes(minuteCount)}
           />
         ))}
-        {nextRequest && (
-          <PanelButton
-            label="To next notification"
-            onPress={() => clock.setEpochMs(nextRequest.fireAt.getTime())}
-          />
+        {pending.length > 0 && (
+          <PanelButton label="To next notification" onPress={advanceToNextNotification} />
         )}
         <PanelButton label="Return to foreground" onPress={device.returnToForeground} />
+      </PanelSection>
+      <PanelSection title="Time zone (until a reload)">
+        {ZONE_NAMES.map((name) => (
+          <PanelButton
+            key={name}
+            label={name}
+            onPress={() => clock.setZone(createNamedZone(name))}
+          />
+        ))}
       </PanelSection>
       <PanelSection title="Faults">
         <PanelButton

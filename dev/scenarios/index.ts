@@ -4,6 +4,7 @@ import type { Moment } from '@/core/moment';
 import type { Database } from '@/db/database';
 
 import { buildDemo } from './demo';
+import { buildCrowded, buildInterrupted, buildVialStates } from './edgeCases';
 import { buildLarge, buildThreeYears } from './longHistories';
 import { ScenarioBuilder } from './scenarioBuilder';
 
@@ -24,6 +25,9 @@ export const SCENARIOS = {
   free: { isOnboarded: true, isPro: false, build: buildOneProtocol },
   pro: { isOnboarded: true, isPro: true, build: buildOneProtocol },
   demo: { isOnboarded: true, isPro: true, build: buildDemo },
+  vialStates: { isOnboarded: true, isPro: true, build: buildVialStates },
+  crowded: { isOnboarded: true, isPro: true, build: buildCrowded },
+  interrupted: { isOnboarded: true, isPro: true, build: buildInterrupted },
   threeYears: { isOnboarded: true, isPro: true, build: buildThreeYears },
   large: { isOnboarded: true, isPro: true, build: buildLarge },
 } satisfies Record<string, Scenario>;
