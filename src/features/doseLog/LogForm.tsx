@@ -18,7 +18,7 @@ import { usePlatformInputs } from '../forms/platformInputs';
 import { useForm } from '../forms/useForm';
 import { buildDiscardDialog } from '../forms/useLeaveGuard';
 import { ProtocolTile } from '../protocols/ProtocolTile';
-import { LogVialNote } from '../vials/LogVialNote';
+import { LogVialNote, LogVialWarning } from '../vials/LogVialNote';
 import { InjectionFields } from './InjectionFields';
 import { getDefaultItem, getLogFormDefaults, listLoggableItems } from './logSheetDefaults';
 import { SheetHeader } from './SheetHeader';
@@ -128,6 +128,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
         subtitle={lastInjectionText}
         onClose={requestClose}
       />
+      {isInjected && item?.status !== 'injected' && <LogVialWarning protocol={protocol} />}
       {loggableItems.length > 0 && (
         <SegmentedControl
           label={sheetText.doseType}

@@ -4,7 +4,6 @@ import { toDate } from '@/core/calendar';
 import type { LogFormValues } from '@/core/logForm';
 import type { DoseItem, ProtocolOverview, Vial } from '@/core/model';
 import { getVialWarning } from '@/core/vialWarning';
-import { Column } from '@/design/Layout';
 import { SwitchRow } from '@/design/SwitchRow';
 import { Caption } from '@/design/Text';
 import type { Formatter } from '@/i18n/format';
@@ -38,25 +37,23 @@ export function LogVialNote({ form, protocol, item }: LogVialNoteProps): ReactNo
   if (!useIsPro()) return null;
 
   const choice = queries.findVialChoice(protocol, item, toDate(form.values.loggedAt ?? today));
-  const warning = item?.status === 'injected' ? null : getVialWarning(protocol, today);
-  if (!choice && !protocol.openVial) return null;
-  const usesVial = choice !== null && (form.values.usesVial ?? choice.isUsedByDefault);
+  if (!choice) return protocol.openVial && <Caption align="center">{logText.takesNone}</Caption>;
+  const usesVial = form.values.usesVial ?? choice.isUsedByDefault;
   return (
-    <Column gap="xs">
-      {warning && <VialWarningBanner warning={warning} />}
-      {choice ? (
-        <SwitchRow
-          leading={<VialLevel vial={choice.vial} color={protocol.color} height={32} />}
-          label={logText.switchLabel}
-          labelVariant="label"
-          hint={usesVial ? describeVialUse(choice.vial, item, formatter) : logText.takesNone}
-          isOn={usesVial}
-          isCompact
-          onChange={(isOn) => form.update({ usesVial: isOn })}
-        />
-      ) : (
-        <Caption align="center">{logText.takesNone}</Caption>
-      )}
-    </Column>
+    <SwitchRow
+      leading={<VialLevel vial={choice.vial} color={protocol.color} height={32} />}
+      label={logText.switchLabel}
+      labelVariant="label"
+      hint={usesVial ? describeVialUse(choice.vial, item, formatter) : logText.takesNone}
+      isOn={usesVial}
+      isCompact
+      onChange={(isOn) => form.update({ usesVial: isOn })}
+    />
   );
+}
+
+/** Belongs at the top of the Log sheet, which can be saved without scrolling. */
+export function LogVialWarning({ protocol }: { protocol: ProtocolOverview }): ReactNode {
+  const warning = getVialWarning(protocol, useToday());
+  return useIsPro() && warning && <VialWarningBanner warning={warning} />;
 }
