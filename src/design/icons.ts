@@ -24,7 +24,6 @@ import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import InfinityLoop from 'lucide-react-native/icons/infinity';
 import Info from 'lucide-react-native/icons/info';
-import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import Package from 'lucide-react-native/icons/package';
@@ -36,9 +35,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Star from 'lucide-react-native/icons/star';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -76,7 +73,6 @@ export const ICONS = {
   hourglass: Hourglass,
   infinity: InfinityLoop,
   info: Info,
-  list: List,
   lock: Lock,
   moon: Moon,
   package: Package,
@@ -88,9 +84,7 @@ export const ICONS = {
   plus: Plus,
   rotateCcw: RotateCcw,
   search: Search,
-  searchX: SearchX,
   settings: Settings,
-  shieldCheck: ShieldCheck,
   skipForward: SkipForward,
   star: Star,
   syringe: Syringe,

@@ -45,7 +45,7 @@ export function HistoryScreen(): ReactNode {
         emptyContent={
           hasEntries ? (
             <MessageCard
-              art={<IconTile name="searchX" />}
+              art={<IconTile name="search" />}
               {...noMatch}
               action={{
                 label: noMatch.action,

@@ -19,7 +19,7 @@ import { RemindersSection } from './RemindersSection';
 
 const LEGAL_LINKS: { id: LegalDocumentId; icon: IconName }[] = [
   { id: 'disclaimer', icon: 'info' },
-  { id: 'privacy', icon: 'shieldCheck' },
+  { id: 'privacy', icon: 'lock' },
   { id: 'terms', icon: 'fileText' },
 ];
 

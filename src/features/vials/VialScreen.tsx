@@ -50,7 +50,7 @@ function VialOverview({ protocol }: { protocol: ProtocolOverview }): ReactNode {
       {vial && (
         <ListCard>
           <ItemRow
-            leading={<IconTile name="list" />}
+            leading={<IconTile name="history" />}
             title={vialText.record.link}
             hasChevron
             onPress={() => router.push(`/vials/${vial.id}`)}
