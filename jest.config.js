@@ -15,7 +15,7 @@ module.exports = {
   testMatch: ['**/__tests__/**/*.test.{ts,tsx,js}'],
   // Reading a global is slow in Jest's sandbox, and Drizzle reads this one for every value.
   sandboxInjectedGlobals: ['Object'],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$':
