@@ -1,11 +1,10 @@
-import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Device } from '@/services/device';
 
-const launchTimeZone = getCalendars()[0].timeZone;
+import { runInCurrentTimeZone } from './timeZoneGuard';
 
 export const nativeDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -22,12 +21,8 @@ export const nativeDevice: Device = {
   },
 
   subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', async (appState) => {
-      if (appState !== 'active') return;
-      // Hermes caches the time zone for the life of the runtime (facebook/hermes#1751), so
-      // `listener` would read the previous zone. The launch after the reload does its work.
-      if (getCalendars()[0].timeZone === launchTimeZone) listener();
-      else await reloadAppAsync('The time zone changed');
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') runInCurrentTimeZone(listener);
     });
     return () => subscription.remove();
   },

@@ -12,6 +12,7 @@ import type {
 
 import { getExactAlarmModule } from '../../modules/exact-alarm';
 import { createTrigger } from './notificationTrigger';
+import { runInCurrentTimeZone } from './timeZoneGuard';
 
 const CHANNEL_ID = 'reminders';
 const DOSE_CATEGORY_ID = 'dose';
@@ -140,10 +141,11 @@ export function createNativeNotifier(): Notifier {
     openSystemSettings: () => openSettings(),
 
     subscribeToResponses(listener) {
-      const handleResponse = (response: Notifications.NotificationResponse): void => {
-        listener(toResponse(response));
-        Notifications.clearLastNotificationResponse();
-      };
+      const handleResponse = (response: Notifications.NotificationResponse): void =>
+        runInCurrentTimeZone(() => {
+          listener(toResponse(response));
+          Notifications.clearLastNotificationResponse();
+        });
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);

@@ -2,6 +2,8 @@ import { MS_PER_MINUTE } from '@/core/calendar';
 import { createMoment, type TimeZone } from '@/core/moment';
 import type { Clock } from '@/services/clock';
 
+import { runInCurrentTimeZone } from './timeZoneGuard';
+
 export const systemTimeZone: TimeZone = {
   // Subtraction instead of negation, which gives -0 in UTC.
   getOffsetMinutes: (epochMs) => 0 - new Date(epochMs).getTimezoneOffset(),
@@ -17,7 +19,7 @@ export const systemClock: Clock = {
       const delayMs = MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE);
       timer = setTimeout(() => {
         scheduleTick();
-        listener();
+        runInCurrentTimeZone(listener);
       }, delayMs);
     };
     scheduleTick();

@@ -7,6 +7,7 @@ import { createNativeNotifier } from '../nativeNotifier';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
 jest.mock('expo-notifications');
 jest.mock('../../../modules/exact-alarm');
 
