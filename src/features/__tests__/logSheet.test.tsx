@@ -17,6 +17,16 @@ test('no site is preselected, even after one was used', async () => {
   expect(screen.getByRole('radio', { name: 'Left thigh' })).toHaveTextContent(/Today/);
 });
 
+test('the pending dose nearest to now is preselected', async () => {
+  const app = await createTestApp({ protocol: { timesOfDay: ['08:00', '12:00'] } });
+  await app.moveClockTo('2027-03-01T11:30');
+  await showApp(app);
+
+  await press(OPEN_SHEET);
+
+  expect(screen.getByRole('radio', { name: /^Today, 12:00/ })).toBeChecked();
+});
+
 test('an extra dose saves its amount, site and note, and leaves the scheduled dose', async () => {
   const app = await renderTestApp();
   await press(OPEN_SHEET);

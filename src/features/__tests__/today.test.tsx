@@ -19,6 +19,29 @@ describe('the countdown', () => {
     expect(screen.getByText(headline)).toBeOnTheScreen();
   });
 
+  test('runs to 03:30 for a 02:30 dose that daylight saving skips', async () => {
+    const app = await renderTestApp({
+      now: '2027-03-14T01:00',
+      protocol: { timesOfDay: ['02:30'] },
+    });
+
+    await moveClock(app, '2027-03-14T03:10');
+
+    expect(screen.getByText('20m')).toBeOnTheScreen();
+  });
+
+  test('keeps a 01:30 dose due through the hour that daylight saving repeats', async () => {
+    const app = await renderTestApp({
+      now: '2027-11-07T01:10',
+      protocol: { timesOfDay: ['01:30'] },
+    });
+
+    act(() => app.services.clock.advanceMinutes(60));
+    await advanceTimers();
+
+    expect(screen.getByText('Due now')).toBeOnTheScreen();
+  });
+
   test('says that all is done once the last dose of the day is logged', async () => {
     await renderTestApp();
 

@@ -6,7 +6,7 @@ import type { Queries } from '@/store/queries';
 
 import { useFocusedQueries } from '../shell/useFocusedQueries';
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 50;
 
 interface Pages {
   queries: Queries;

@@ -36,9 +36,14 @@ export function describeCountdown(
         : formatter.formatDayAndTime(scheduledAt),
     );
 
-  const dueItems = listDueItems(protocols, now.dateTime);
+  // Elapsed time decides, since the wall clock misleads in an hour that is skipped or repeated.
+  const items = [
+    ...listDueItems(protocols, now.dateTime),
+    ...listNextDueItems(protocols, now.dateTime),
+  ];
+  const dueItems = items.filter((item) => countMinutesUntil(item.scheduledAt, now) <= 0);
   const [dueItem] = dueItems;
-  const [nextItem] = listNextDueItems(protocols, now.dateTime);
+  const [nextItem] = items;
   if (dueItem) {
     const minutesLate = -countMinutesUntil(dueItem.scheduledAt, now);
     const isOverdue = minutesLate > ON_TIME_MINUTES;

@@ -18,8 +18,7 @@ export const todayText = {
   logged: 'logged',
   loggedSummary: (count: number, total: number): string =>
     `${count} of ${total} doses logged today`,
-  streak: (dayCount: number): string =>
-    dayCount === 0 ? 'No streak yet' : `${dayCount}-day streak`,
+  streak: (dayCount: number): string => (dayCount === 0 ? 'No streak' : `${dayCount}-day streak`),
   noDoses: 'No doses today',
   noDosesHint: 'Use + to log an extra or past dose',
   comingUp: 'Coming up',
