@@ -1,4 +1,4 @@
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm/sql';
 
 import { getGenerationStart } from '@/core/generation';
 import { findCompound, isSameName } from '@/core/library';

@@ -3,7 +3,7 @@ import type { Dose, DoseItem, ScheduledItem, Site } from './model';
 import { createMoment, toEpochMs, toEpochMsAtOffset, type Moment, type TimeZone } from './moment';
 
 export const ON_TIME_MINUTES = 60;
-export const MISSED_AFTER_MINUTES = 12 * 60;
+const MISSED_AFTER_MINUTES = 12 * 60;
 export const MAX_NOTES_LENGTH = 500;
 
 const XP = { onTime: 15, offTime: 10, extra: 5 } as const;

@@ -44,7 +44,7 @@ export interface WeeklyAdherence {
   adherence: number | null;
 }
 
-export function getLevelThreshold(level: number): number {
+function getLevelThreshold(level: number): number {
   return (100 * level * (level + 1)) / 2;
 }
 

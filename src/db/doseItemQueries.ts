@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, gt, gte, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm/sql';
+import { getTableColumns } from 'drizzle-orm/utils';
 
 import { addDays, type LocalDate, type LocalDateTime } from '@/core/calendar';
 import { isScheduledItem } from '@/core/doseItem';

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, ne, sql } from 'drizzle-orm/sql';
 
 import { compareTimes, type LocalDate, type LocalDateTime } from '@/core/calendar';
 import { getEntryTime } from '@/core/doseItem';

@@ -1,4 +1,4 @@
-import { gte, sql } from 'drizzle-orm';
+import { gte, sql } from 'drizzle-orm/sql';
 
 import type { LifetimeProgress, UnlockedAchievement } from '@/core/achievements';
 import type { LocalDate } from '@/core/calendar';

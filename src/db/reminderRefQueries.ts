@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { reminderRefs } from './schema';

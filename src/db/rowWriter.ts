@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import type { achievements, doseItems, protocols, vials } from './schema';

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lte, or, sql } from 'drizzle-orm/sql';
 
 import type { LocalDate } from '@/core/calendar';
 import type { DoseItem, Vial } from '@/core/model';

@@ -2,9 +2,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** What a notification opens. */
 export type NotificationTarget =
-  | { kind: 'dose'; doseItemId: string }
-  | { kind: 'vial'; protocolId: string }
-  | { kind: 'today' };
+  { kind: 'dose'; doseItemId: string } | { kind: 'vial'; protocolId: string } | { kind: 'today' };
 
 export interface NotificationRequest {
   /** Deterministic: scheduling an id that is already pending replaces that notification. */

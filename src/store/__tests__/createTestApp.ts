@@ -28,7 +28,7 @@ export interface TestAppOptions extends TestServicesOptions {
 const USER_TABLES = ['peptides', 'protocols', 'vials', 'dose_items', 'achievements'];
 const TOTALS_TABLES = ['day_totals', 'protocol_totals'];
 
-export function requireValue<Value>(value: Value | null | undefined, description: string): Value {
+function requireValue<Value>(value: Value | null | undefined, description: string): Value {
   if (value === null || value === undefined) throw new Error(`${description} does not exist.`);
   return value;
 }
