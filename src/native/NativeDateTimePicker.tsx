@@ -30,11 +30,11 @@ export function IosDateTimePicker({
   const zone = mode === 'time' ? UTC : systemTimeZone;
   const [date, setDate] = useState(() => new Date(toEpochMs(value, zone)));
   const dialogWidth = useWindowDimensions().width - 2 * spacing.lg;
-  const confirm = (): void => onConfirm(createMoment(date.getTime(), zone).dateTime);
+  const confirmValue = (): void => onConfirm(createMoment(date.getTime(), zone).dateTime);
   return (
     <Dialog
       title={title}
-      actions={[{ label: text.common.done, onPress: confirm }]}
+      actions={[{ label: text.common.done, onPress: confirmValue }]}
       dismissLabel={text.common.cancel}
       onDismiss={onCancel}
     >

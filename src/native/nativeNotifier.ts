@@ -11,6 +11,7 @@ import type {
 } from '@/services/notifier';
 
 import { getExactAlarmModule } from '../../modules/exact-alarm';
+import { deferResponse, takeDeferredResponses } from './deferredResponses';
 import { createTrigger } from './notificationTrigger';
 import { runInCurrentTimeZone } from './timeZoneGuard';
 
@@ -141,12 +142,17 @@ export function createNativeNotifier(): Notifier {
     openSystemSettings: () => openSettings(),
 
     subscribeToResponses(listener) {
-      const handleResponse = (response: Notifications.NotificationResponse): void =>
-        runInCurrentTimeZone(() => {
-          listener(toResponse(response));
-          Notifications.clearLastNotificationResponse();
-        });
+      const handleResponse = (nativeResponse: Notifications.NotificationResponse): void => {
+        const response = toResponse(nativeResponse);
+        Notifications.clearLastNotificationResponse();
+        // The library forgets its last response on a reload, so it is kept for the next launch.
+        runInCurrentTimeZone(
+          () => listener(response),
+          () => deferResponse(response),
+        );
+      };
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      for (const response of takeDeferredResponses()) listener(response);
       const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();

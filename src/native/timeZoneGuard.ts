@@ -10,7 +10,8 @@ const launchTimeZoneName = getTimeZoneName();
  * Hermes caches the zone for the life of the runtime (facebook/hermes#1751), so `callback` would
  * read and store wall-clock times of the previous zone.
  */
-export function runInCurrentTimeZone(callback: () => void): void {
-  if (getTimeZoneName() === launchTimeZoneName) callback();
-  else void reloadAppAsync('The time zone changed');
+export function runInCurrentTimeZone(callback: () => void, beforeReload?: () => void): void {
+  if (getTimeZoneName() === launchTimeZoneName) return callback();
+  beforeReload?.();
+  void reloadAppAsync('The time zone changed');
 }

@@ -6,6 +6,8 @@ import { createTestDatabase } from '@/store/__tests__/createTestDatabase';
 import { createTestServices } from '@/store/__tests__/createTestServices';
 import { expectProgressToMatch } from '@/store/__tests__/simulation/invariants';
 
+import { prepareDatabase } from '../database';
+
 // The file stands for the databases on users' phones, so it is never regenerated. It was last used
 // at the default time and zone of the test services.
 const readFixture = () => readFileSync(join(__dirname, 'fixtures/release-1.0.0.db'));
@@ -15,22 +17,29 @@ async function launchFixture() {
 }
 
 describe('a used database of release 1.0.0', () => {
-  test.each([
-    'peptides',
-    'protocols',
-    'dose_items',
-    'vials',
-    'achievements',
-    'settings',
-    'reminder_refs',
-  ])('keeps every row and value of %s', async (table) => {
-    const statement = `select * from ${table} order by 1`;
-    const storedRows = (await createTestDatabase(readFixture())).selectRows(statement);
+  test.each(['peptides', 'protocols', 'dose_items', 'vials', 'achievements', 'settings'])(
+    'keeps every row and value of %s',
+    async (table) => {
+      const statement = `select * from ${table} order by 1`;
+      const storedRows = (await createTestDatabase(readFixture())).selectRows(statement);
 
-    const app = await launchFixture();
+      const app = await launchFixture();
+
+      expect(storedRows).not.toEqual([]);
+      expect(app.services.database.selectRows(statement)).toMatchObject(storedRows);
+    },
+  );
+
+  // A launch then plans the reminders again, so this table is compared before one.
+  test('keeps every row and value of reminder_refs through the migrations', async () => {
+    const statement = 'select * from reminder_refs order by 1';
+    const { db, selectRows } = await createTestDatabase(readFixture());
+    const storedRows = selectRows(statement);
+
+    await prepareDatabase(db);
 
     expect(storedRows).not.toEqual([]);
-    expect(app.services.database.selectRows(statement)).toMatchObject(storedRows);
+    expect(selectRows(statement)).toMatchObject(storedRows);
   });
 
   test('passes the integrity and foreign key checks', async () => {

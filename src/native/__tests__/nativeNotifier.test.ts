@@ -9,6 +9,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
 jest.mock('expo-notifications');
+jest.mock('../deferredResponses', () => ({ takeDeferredResponses: () => [] }));
 jest.mock('../../../modules/exact-alarm');
 
 const library = jest.mocked(Notifications);
