@@ -25,7 +25,7 @@ export function TypedDateTimePicker(props: DateTimePickerProps): ReactNode {
   const [time, setTime] = useState(toTime(value));
   const [error, setError] = useState<string>();
 
-  function confirm(): void {
+  function confirmValue(): void {
     const dateTime = toDateTime(date.trim(), time.trim().padStart(5, '0'));
     if (isValidDateTime(dateTime)) onConfirm(dateTime);
     else setError('Use the format shown, such as 2027-03-01 and 08:00.');
@@ -34,7 +34,7 @@ export function TypedDateTimePicker(props: DateTimePickerProps): ReactNode {
   return (
     <Dialog
       title={title}
-      actions={[{ label: text.common.done, onPress: confirm }]}
+      actions={[{ label: text.common.done, onPress: confirmValue }]}
       dismissLabel={text.common.cancel}
       onDismiss={onCancel}
     >

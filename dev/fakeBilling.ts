@@ -49,14 +49,14 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
   }
   applyChanges(initialState);
 
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (state.mode === 'unreachable') throw new Error('The fake store is in unreachable mode.');
     if (state.mode === 'slow')
       await new Promise((resolve) => setTimeout(resolve, SLOW_MODE_DELAY_MS));
   }
 
   const getEntitlement: Billing['getEntitlement'] = async () => {
-    await connect();
+    await connectToStore();
     return { active: state.isOwned };
   };
 
@@ -70,14 +70,14 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
     subscribe: listeners.subscribe,
     getEntitlement,
     restore: getEntitlement,
-    openSubscriptionManagement: connect,
+    openSubscriptionManagement: connectToStore,
     async getOfferings() {
-      await connect();
+      await connectToStore();
       return OFFERINGS;
     },
     async purchase(id) {
       startedPurchaseIds.push(id);
-      await connect();
+      await connectToStore();
       if (state.mode === 'fail') throw new Error(`The fake store refused offering ${id}.`);
       if (state.mode === 'cancel') return { active: state.isOwned, outcome: 'cancelled' };
       if (state.mode === 'pending') return { active: state.isOwned, outcome: 'pending' };

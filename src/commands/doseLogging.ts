@@ -10,13 +10,13 @@ import {
   resolveLogTime,
 } from '@/core/doseItem';
 import type { EntryInput, InjectionInput } from '@/core/logForm';
-import type { DoseItem, ScheduledItem } from '@/core/model';
+import type { DoseItem, Protocol, ScheduledItem } from '@/core/model';
 import { findDoseItem } from '@/db/doseItemQueries';
 import { doseItems, vials } from '@/db/schema';
 import { findVial, findVialChoice } from '@/db/vialQueries';
 
 import { CommandRefusal, getProtocol, requireRow, type CommandContext } from './context';
-import { deleteFutureItems } from './generateItems';
+import { withdrawFutureItems } from './generateItems';
 import { applyInjectionCount } from './protocolState';
 
 function getDoseItem({ db }: CommandContext, doseItemId: string): DoseItem {
@@ -30,7 +30,7 @@ function changeVialCount(context: CommandContext, vialId: string | null, change:
   context.rows.update(vials, vial, { dosesRemaining });
 }
 
-/** Stores one item's change, and keeps its vial's count and its protocol's state in step. */
+/** Stores one item's change, and updates its vial's count and its protocol's state. */
 function writeItem(
   context: CommandContext,
   change: { before: DoseItem; after: DoseItem | null } | { before: null; after: DoseItem },
@@ -45,7 +45,10 @@ function writeItem(
     changeVialCount(context, oldVialId, 1);
     changeVialCount(context, newVialId, -1);
   }
-  applyInjectionCount(context, (before === null ? after : before).protocolId);
+  // The log that finished a protocol was recorded at its `finishedAt`.
+  const isFinishingLog = ({ finishedAt }: Protocol): boolean =>
+    before?.status === 'injected' && before.recordedAt === finishedAt;
+  applyInjectionCount(context, (before === null ? after : before).protocolId, isFinishingLog);
 }
 
 function buildInjectedItem(
@@ -124,7 +127,7 @@ function revertScheduledLog(context: CommandContext, before: ScheduledItem): voi
   writeItem(context, { before, after });
 
   // The protocol is read after the write, which may have reopened it.
-  if (getProtocol(context, protocolId).state !== 'active') deleteFutureItems(context, protocolId);
+  if (getProtocol(context, protocolId).state !== 'active') withdrawFutureItems(context, protocolId);
 }
 
 /** Returns false, and writes nothing, when the item is not an entry. */

@@ -3,7 +3,7 @@ import { getLifetimeProgress } from '@/db/progressQueries';
 import { RowWriter, type UndoStep } from '@/db/rowWriter';
 
 import type { CommandContext } from './context';
-import { reconcile } from './reconcile';
+import { reconcileLogbook } from './reconcileLogbook';
 import { unlockAchievements } from './unlockAchievements';
 
 export type Command<Value> = (context: CommandContext) => Value;
@@ -24,7 +24,7 @@ export function executeCommand<Value>(
 ): Execution<Value> {
   const { db, now } = environment;
   const reconciledRows = new RowWriter(db);
-  reconcile({ ...environment, rows: reconciledRows });
+  reconcileLogbook({ ...environment, rows: reconciledRows });
 
   const context = { ...environment, rows: new RowWriter(db) };
   const value = command(context);

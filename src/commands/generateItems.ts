@@ -1,7 +1,8 @@
-import type { LocalDateTime } from '@/core/calendar';
+import { addMinutes, type LocalDateTime } from '@/core/calendar';
 import { createDoseItem, hasMissedDeadline, markMissed } from '@/core/doseItem';
 import { planGeneration } from '@/core/generation';
-import type { Protocol } from '@/core/model';
+import type { Protocol, ScheduledItem } from '@/core/model';
+import { listOccurrences } from '@/core/schedule';
 import {
   hasPendingItemAfter,
   listPendingItems,
@@ -41,10 +42,28 @@ export function regenerateItems(
   generateItems(context, { ...protocol, generatedUntil: from });
 }
 
-export function deleteFutureItems({ db, rows, now }: CommandContext, protocolId: string): void {
-  const pendingItems = listPendingItems(db, protocolId);
-  rows.delete(
-    doseItems,
-    pendingItems.filter((item) => item.scheduledAt > now.dateTime),
+/**
+ * Deletes pending items and moves `generatedUntil` back to the first occurrence among them. An
+ * earlier occurrence that the user declined therefore stays left out when the protocol restarts.
+ */
+export function withdrawItems(
+  context: CommandContext,
+  protocolId: string,
+  items: ScheduledItem[],
+): void {
+  const protocol = getProtocol(context, protocolId);
+  const firstItem = items.find(
+    ({ scheduledAt }) =>
+      listOccurrences(protocol, scheduledAt, addMinutes(scheduledAt, 1)).length > 0,
   );
+  if (firstItem && firstItem.scheduledAt < protocol.generatedUntil) {
+    context.rows.update(protocols, protocol, { generatedUntil: firstItem.scheduledAt });
+  }
+  context.rows.delete(doseItems, items);
+}
+
+export function withdrawFutureItems(context: CommandContext, protocolId: string): void {
+  const pendingItems = listPendingItems(context.db, protocolId);
+  const futureItems = pendingItems.filter((item) => item.scheduledAt > context.now.dateTime);
+  withdrawItems(context, protocolId, futureItems);
 }

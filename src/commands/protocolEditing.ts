@@ -24,6 +24,8 @@ import { generateItems, regenerateItems } from './generateItems';
 import { applyInjectionCount, hasFreeSlot } from './protocolState';
 
 const DEFAULT_SUPPLY_LEAD_DAYS = 7;
+/** For a protocol that is finished after the edit, which leaves nothing to ask about. */
+const ANSWERS_WITHOUT_DOSES = { keepsTodayDoses: false, skipsFirstDose: false };
 
 function findOrCreatePeptideId({ db, now, createId }: CommandContext, name: string): string {
   const existing = listPeptides(db).find((peptide) => isSameName(peptide.name, name));
@@ -75,7 +77,7 @@ function planEdit(
   schedule: Schedule,
   answers: ScheduleChangeAnswers,
 ): ScheduleChangePlan | null {
-  if (protocol.state !== 'active' || isSameSchedule(protocol, schedule)) return null;
+  if (isSameSchedule(protocol, schedule)) return null;
   const start = getGenerationStart(now.dateTime);
   const from = findLastScheduledTime(db, protocol.id, start) ?? start;
   const items = listScheduledItemsFrom(db, protocol.id, from);
@@ -91,8 +93,16 @@ export function updateProtocol(
 ): ScheduleChangeQuestion | null {
   const { db, rows, now } = context;
   const protocol = getProtocol(context, protocolId);
+  const hasNewCount = settings.finishAfterCount !== protocol.finishAfterCount;
+  const staysFinished =
+    protocol.state === 'finished' && (protocol.finishReason === 'user' || !hasNewCount);
   const isFinishing = protocol.injectedCount >= (settings.finishAfterCount ?? Infinity);
-  const plan = isFinishing ? null : planEdit(context, protocol, settings, answers);
+  const plan = planEdit(
+    context,
+    protocol,
+    settings,
+    staysFinished || isFinishing ? ANSWERS_WITHOUT_DOSES : answers,
+  );
   if (plan?.question) return plan.question;
 
   const isCustomPeptide = and(eq(peptides.id, protocol.peptideId), eq(peptides.isCustom, true));
@@ -105,7 +115,7 @@ export function updateProtocol(
   for (const item of listPendingItems(db, protocolId)) {
     rows.update(doseItems, item, { amount: settings.doseAmount, unit: settings.doseUnit });
   }
-  applyInjectionCount(context, protocolId);
+  applyInjectionCount(context, protocolId, () => hasNewCount);
   return null;
 }
 

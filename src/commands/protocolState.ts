@@ -1,13 +1,20 @@
+import { addMinutes, type LocalDateTime } from '@/core/calendar';
+import { MISSED_AFTER_MINUTES } from '@/core/doseItem';
 import { canAddProtocol, canResumeProtocol } from '@/core/entitlement';
 import type { Protocol } from '@/core/model';
 import { countInjectionsLeft } from '@/core/protocol';
 import { listPendingItems } from '@/db/doseItemQueries';
 import { listProtocolSummaries } from '@/db/protocolQueries';
-import { doseItems, protocols } from '@/db/schema';
+import { protocols } from '@/db/schema';
 import { getSettings } from '@/db/settingsQueries';
 
 import { CommandRefusal, getProtocol, type CommandContext } from './context';
-import { deleteFutureItems, generateItems, regenerateItems } from './generateItems';
+import {
+  generateItems,
+  regenerateItems,
+  withdrawFutureItems,
+  withdrawItems,
+} from './generateItems';
 
 export function hasFreeSlot({ db }: CommandContext): boolean {
   return canAddProtocol(listProtocolSummaries(db), getSettings(db).proActive);
@@ -20,27 +27,32 @@ function markPaused(
 ): void {
   const pausedAt = context.now.dateTime;
   context.rows.update(protocols, protocol, { state: 'paused', pausedAt, pauseReason });
-  deleteFutureItems(context, protocol.id);
+  withdrawFutureItems(context, protocol.id);
 }
 
-function markActive(context: CommandContext, protocol: Protocol): void {
+/** No dose before `earliestAt` is generated. */
+function markActive(context: CommandContext, protocol: Protocol, earliestAt: LocalDateTime): void {
   context.rows.update(protocols, protocol, { state: 'active', pausedAt: null, pauseReason: null });
-  regenerateItems(context, protocol.id, context.now.dateTime);
+  const { id, generatedUntil } = protocol;
+  regenerateItems(context, id, generatedUntil > earliestAt ? generatedUntil : earliestAt);
 }
 
 function markFinished(
-  { db, rows, now }: CommandContext,
+  context: CommandContext,
   protocol: Protocol,
   finishReason: Protocol['finishReason'],
 ): void {
+  const { db, rows, now } = context;
   rows.update(protocols, protocol, { state: 'finished', finishedAt: now.dateTime, finishReason });
-  rows.delete(doseItems, listPendingItems(db, protocol.id));
+  withdrawItems(context, protocol.id, listPendingItems(db, protocol.id));
 }
 
 function reopenProtocol(context: CommandContext, protocol: Protocol): void {
   const wasActive = protocol.pausedAt === null;
   context.rows.update(protocols, protocol, { finishedAt: null, finishReason: null });
-  if (wasActive && hasFreeSlot(context)) markActive(context, protocol);
+  // A dose that finishing removed returns unless it would already be missed.
+  const earliestAt = addMinutes(context.now.dateTime, 1 - MISSED_AFTER_MINUTES);
+  if (wasActive && hasFreeSlot(context)) markActive(context, protocol, earliestAt);
   else markPaused(context, protocol, 'user');
 }
 
@@ -59,7 +71,7 @@ export function resumeProtocol(context: CommandContext, protocolId: string): voi
   if (!canResumeProtocol(listProtocolSummaries(context.db), getSettings(context.db).proActive)) {
     throw new CommandRefusal('proRequired', `Resuming ${protocolId} exceeds the free limit.`);
   }
-  markActive(context, protocol);
+  markActive(context, protocol, context.now.dateTime);
 }
 
 export function finishProtocol(context: CommandContext, protocolId: string): void {
@@ -67,12 +79,19 @@ export function finishProtocol(context: CommandContext, protocolId: string): voi
   if (protocol.state !== 'finished') markFinished(context, protocol, 'user');
 }
 
-/** Follows a change to a protocol's items or target count: finishes, reopens or extends it. */
-export function applyInjectionCount(context: CommandContext, protocolId: string): void {
+/**
+ * Follows a change to a protocol's items or target count: finishes, reopens or extends it.
+ * `canReopen` says whether the change takes back what finished the protocol.
+ */
+export function applyInjectionCount(
+  context: CommandContext,
+  protocolId: string,
+  canReopen: (protocol: Protocol) => boolean,
+): void {
   const protocol = getProtocol(context, protocolId);
   const isCountReached = countInjectionsLeft(protocol) <= 0;
   if (protocol.state === 'finished') {
-    if (protocol.finishReason === 'countReached' && !isCountReached) {
+    if (protocol.finishReason === 'countReached' && !isCountReached && canReopen(protocol)) {
       reopenProtocol(context, protocol);
     }
   } else if (isCountReached) {

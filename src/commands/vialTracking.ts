@@ -3,7 +3,7 @@ import type { Protocol, Vial, VialDetails } from '@/core/model';
 import { listItemsFromVial, listUncountedLogs } from '@/db/doseItemQueries';
 import { doseItems, protocols, vials } from '@/db/schema';
 import { getSettings } from '@/db/settingsQueries';
-import { findOpenVial, findVial } from '@/db/vialQueries';
+import { findOpenVial, findVial, listVials } from '@/db/vialQueries';
 
 import { CommandRefusal, getProtocol, requireRow, type CommandContext } from './context';
 
@@ -69,7 +69,13 @@ export function updateVial(
 ): void {
   const vial = getUnlockedVial(context, vialId);
   requireValidCount({ ...vial, ...changes });
+  const replacedVial = listVials(context.db, vial.protocolId, 2).find(
+    ({ id, closedAt }) => id !== vial.id && closedAt === vial.openedAt,
+  );
   context.rows.update(vials, vial, changes);
+  if (replacedVial && changes.openedAt) {
+    context.rows.update(vials, replacedVial, { closedAt: changes.openedAt });
+  }
 }
 
 export function discardVial(context: CommandContext, vialId: string): void {

@@ -3,7 +3,7 @@ import type { Dose, DoseItem, ScheduledItem, Site } from './model';
 import { createMoment, toEpochMs, toEpochMsAtOffset, type Moment, type TimeZone } from './moment';
 
 export const ON_TIME_MINUTES = 60;
-const MISSED_AFTER_MINUTES = 12 * 60;
+export const MISSED_AFTER_MINUTES = 12 * 60;
 export const MAX_NOTES_LENGTH = 500;
 
 const XP = { onTime: 15, offTime: 10, extra: 5 } as const;
@@ -52,6 +52,10 @@ export function getDoseOutcome(item: DoseItem): DoseOutcome {
   const minutesLate = countMinutesBetween(item.scheduledAt, getEntryTime(item));
   // A once-missed item is off time even when its logged time is within the on-time window.
   return minutesLate < (item.wasMissed ? -ON_TIME_MINUTES : 0) ? 'early' : 'late';
+}
+
+export function isOverdue(minutesUntilDue: number): boolean {
+  return minutesUntilDue < -ON_TIME_MINUTES;
 }
 
 export function getMissedEpochMs(scheduledAt: LocalDateTime, zone: TimeZone): number {
@@ -128,7 +132,7 @@ export function markInjected(item: DoseItem, injection: Injection, now: Moment):
     ...item,
     ...injection,
     status: 'injected',
-    recordedAt: item.recordedAt ?? now.dateTime,
+    recordedAt: item.status === 'injected' ? item.recordedAt : now.dateTime,
     onTime,
     xpAwarded: item.kind === 'extra' ? XP.extra : scheduledXp,
   };

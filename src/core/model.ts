@@ -89,7 +89,7 @@ export interface DoseItem {
   /** Time of the injection; null unless `status` is injected. */
   loggedAt: LocalDateTime | null;
   loggedUtcOffsetMinutes: number | null;
-  /** When the user first logged or skipped the item. */
+  /** When the user logged or skipped the item. Editing a log does not change it. */
   recordedAt: LocalDateTime | null;
   amount: number;
   unit: DoseUnit;

@@ -56,7 +56,7 @@ function listDoseGroups(protocol: ProtocolOverview, now: Moment): PlannedReminde
 
 function listVialGroups(protocol: ProtocolOverview, input: ReminderPlanInput): PlannedReminder[][] {
   if (!input.isPro) return [];
-  return listVialNotices(protocol, input.now.date)
+  return listVialNotices(protocol, input.now.dateTime)
     .filter((notice) => !input.deliveredIds.has(notice.id))
     .map((notice) => {
       const fireAtMs = toEpochMs(notice.fireAt, input.now.zone);

@@ -35,7 +35,13 @@ function getShortestGapMinutes(occurrences: LocalDateTime[]): number {
   return Math.min(...gaps);
 }
 
-/** Today's replaced items that the new schedule has no dose for today. */
+function findNearestTime(times: LocalDateTime[], time: LocalDateTime): LocalDateTime | undefined {
+  return [...times].sort(
+    (left, right) => countGapMinutes(left, time) - countGapMinutes(right, time),
+  )[0];
+}
+
+/** Today's items that have no replacement. Each new time today replaces the nearest old one. */
 function listDroppedItems(
   replacedItems: ScheduledItem[],
   newTimes: LocalDateTime[],
@@ -46,14 +52,14 @@ function listDroppedItems(
   const addedTimes = newTimes.filter(
     (time) => isToday(time) && !oldItems.some((item) => item.scheduledAt === time),
   );
-  return oldItems.filter((item) => !newTimes.includes(item.scheduledAt)).slice(addedTimes.length);
-}
-
-/** An entry can lie after `time` when it was logged or skipped early. */
-function findNearestTime(times: LocalDateTime[], time: LocalDateTime): LocalDateTime | undefined {
-  return [...times].sort(
-    (left, right) => countGapMinutes(left, time) - countGapMinutes(right, time),
-  )[0];
+  let droppedTimes = oldItems
+    .map((item) => item.scheduledAt)
+    .filter((time) => !newTimes.includes(time));
+  for (const addedTime of addedTimes) {
+    const replacedTime = findNearestTime(droppedTimes, addedTime);
+    droppedTimes = droppedTimes.filter((time) => time !== replacedTime);
+  }
+  return oldItems.filter((item) => droppedTimes.includes(item.scheduledAt));
 }
 
 /**
@@ -85,6 +91,7 @@ export function planScheduleChange(
 
   const [firstDoseAt, secondDoseAt] = newTimes;
   const remainingTimes = [...occupiedTimes, ...keptItems.map((item) => item.scheduledAt)];
+  // An entry can lie after the first dose when it was logged or skipped early.
   const lastScheduledAt = findNearestTime(remainingTimes, firstDoseAt ?? now);
   const isTooSoon =
     lastScheduledAt !== undefined &&

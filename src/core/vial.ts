@@ -1,4 +1,5 @@
 import { countWholeDoses } from './amount';
+import type { LocalDate } from './calendar';
 import type { Dose, Vial } from './model';
 import { TOTAL_DOSES_RANGE } from './vialForm';
 
@@ -24,15 +25,17 @@ export interface VialChoice {
  * log takes from the vial in use on its date. Null when no vial has a dose to give.
  */
 export function chooseVial(candidates: {
+  date: LocalDate;
   isNewLog: boolean;
   recordedVial: Vial | null;
   vialOnDate: Vial | null;
   openVial: Vial | null;
 }): VialChoice | null {
-  const { isNewLog, recordedVial, vialOnDate, openVial } = candidates;
+  const { date, isNewLog, recordedVial, vialOnDate, openVial } = candidates;
   if (recordedVial) return { vial: recordedVial, isUsedByDefault: true };
   if (vialOnDate && vialOnDate.dosesRemaining > 0) {
-    return { vial: vialOnDate, isUsedByDefault: isNewLog };
+    // A log on the day of discarding can be from before or after it, so the user must opt in.
+    return { vial: vialOnDate, isUsedByDefault: isNewLog && vialOnDate.closedAt !== date };
   }
   if (openVial && openVial.dosesRemaining > 0) return { vial: openVial, isUsedByDefault: false };
   return null;

@@ -49,10 +49,11 @@ export function getVialWarning(protocol: ProtocolOverview, today: LocalDate): Vi
 }
 
 /**
- * The open vial's notifications, past ones included. Each id names what its notice is about, so
+ * The open vial's notifications, sent or not. Each id names what its notice is about, so
  * that a forecast that moves by a skipped dose does not send the supply notice a second time.
  */
-export function listVialNotices(protocol: ProtocolOverview, today: LocalDate): VialNotice[] {
+export function listVialNotices(protocol: ProtocolOverview, now: LocalDateTime): VialNotice[] {
+  const today = toDate(now);
   const vial = protocol.openVial;
   if (!vial || protocol.state !== 'active') return [];
 
@@ -81,5 +82,14 @@ export function listVialNotices(protocol: ProtocolOverview, today: LocalDate): V
 
   const date = toDate(firstUncoveredAt);
   const subject = `${unopenedVialCount}:${supplyLeadDays}`;
-  return [...notices, createNotice('supplyEnding', subject, addDays(date, -supplyLeadDays), date)];
+  // A forecast that moved the notice into the past sends it at the next notice time instead.
+  const earliestDate = toDateTime(today, NOTICE_TIME) > now ? today : addDays(today, 1);
+  const leadDate = addDays(date, -supplyLeadDays);
+  const notice = createNotice(
+    'supplyEnding',
+    subject,
+    leadDate > earliestDate ? leadDate : earliestDate,
+    date,
+  );
+  return notice.fireAt < firstUncoveredAt ? [...notices, notice] : notices;
 }

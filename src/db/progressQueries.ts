@@ -15,7 +15,7 @@ export function listDayTotals(db: Database, from: LocalDate): DayTotals[] {
 }
 
 export function getLifetimeProgress(db: Database, today: LocalDate): LifetimeProgress {
-  // The outcomes travel as one JSON value, which is far cheaper to read than a row a day.
+  // The outcomes are selected as one JSON value, which is far cheaper to read than a row a day.
   const outcomesJson = sql<string>`(
     select json_group_array(outcome)
     from (select outcome from ${dayTotals} where date <= ${today} and outcome is not null order by date))`;

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, lte, or, sql } from 'drizzle-orm/sql';
+import { and, desc, eq, gte, isNull, lte, or, sql } from 'drizzle-orm/sql';
 
 import type { LocalDate } from '@/core/calendar';
 import type { DoseItem, Vial } from '@/core/model';
@@ -44,7 +44,7 @@ function findVialOnDate(db: Database, protocolId: string, date: LocalDate): Vial
       and(
         eq(vials.protocolId, protocolId),
         lte(vials.openedAt, date),
-        or(isNull(vials.closedAt), gt(vials.closedAt, date)),
+        or(isNull(vials.closedAt), gte(vials.closedAt, date)),
       ),
     )
     .orderBy(...NEWEST_FIRST)
@@ -60,6 +60,7 @@ export function findVialChoice(
   date: LocalDate,
 ): VialChoice | null {
   return chooseVial({
+    date,
     isNewLog: item?.status !== 'injected',
     recordedVial: (item?.vialId && findVial(db, item.vialId)) || null,
     vialOnDate: findVialOnDate(db, protocolId, date) ?? null,

@@ -7,7 +7,7 @@ import type { AppState } from './appState';
 import { createReminderSync } from './reminderSync';
 import { buildWidgetTimeline } from './widgetTimeline';
 
-/** Keeps notifications and widgets in step with the store. A failure never affects a write. */
+/** Synchronizes notifications and widgets with the store. A failure never affects a write. */
 export interface DeviceSync {
   /** Runs are serial, and requests made before a run starts share it. */
   request(): void;
@@ -23,7 +23,7 @@ export function createDeviceSync(
   let lastRun = Promise.resolve();
   let isRunQueued = false;
 
-  async function run(): Promise<void> {
+  async function runSync(): Promise<void> {
     isRunQueued = false;
     const reminderStatus = await syncReminders();
     store.setState({ reminderStatus });
@@ -34,7 +34,7 @@ export function createDeviceSync(
     request() {
       if (isRunQueued) return;
       isRunQueued = true;
-      lastRun = lastRun.then(run).catch(services.reportError);
+      lastRun = lastRun.then(runSync).catch(services.reportError);
     },
     waitUntilIdle: () => lastRun,
   };

@@ -47,7 +47,7 @@ export interface Runtime {
 type Commit<Value> = Execution<Value> & { logbook: LogbookState };
 
 /** The state is read inside the transaction, so a failed read cannot hide a saved write. */
-function commit<Value>(
+function commitCommand<Value>(
   db: Database,
   services: Services,
   command: Command<Value>,
@@ -81,7 +81,7 @@ function getNextToast<Value>(
 
 /** Brings `db` up to date and loads the first state. Throws when that fails. */
 export function createRuntime(db: Database, services: Services): Runtime {
-  const { logbook } = commit(db, services, () => undefined);
+  const { logbook } = commitCommand(db, services, () => undefined);
   const store = createStore<AppState>(() => ({
     ...INITIAL_SESSION_STATE,
     ...logbook,
@@ -102,7 +102,7 @@ export function createRuntime(db: Database, services: Services): Runtime {
   ): ActionResult<Value> {
     let result: Commit<Value>;
     try {
-      result = commit(db, services, command, undoSteps);
+      result = commitCommand(db, services, command, undoSteps);
     } catch (error) {
       showFailure(error, failureMessage);
       return { isOk: false };

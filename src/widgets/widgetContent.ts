@@ -44,12 +44,12 @@ function isOpen({ status }: WidgetItem): boolean {
   return status === 'due' || status === 'pending';
 }
 
-function isLogged({ status }: WidgetItem): boolean {
+function isRecorded({ status }: WidgetItem): boolean {
   return status === 'injected' || status === 'skipped';
 }
 
 function getItemUrl(item: WidgetItem): string {
-  return isLogged(item) ? URLS.today : `${URLS.today}?doseItemId=${encodeURIComponent(item.id)}`;
+  return isRecorded(item) ? URLS.today : `${URLS.today}?doseItemId=${encodeURIComponent(item.id)}`;
 }
 
 function describeDay({ date, recent, laterDose }: WidgetSnapshot, locale: LocaleSettings): DayText {
@@ -94,7 +94,7 @@ function describeSummary(
       url: URLS.today,
     };
   }
-  const finishedTitle = items.every(isLogged) ? widgetText.allDone : widgetText.nothingLeft;
+  const finishedTitle = items.every(isRecorded) ? widgetText.allDone : widgetText.nothingLeft;
   return {
     label: widgetText.today,
     title: items.length === 0 ? widgetText.noDoses : finishedTitle,
@@ -127,7 +127,7 @@ function describeToday({ date, items }: WidgetSnapshot, formatter: Formatter): W
 
 function describeProgress(items: WidgetItem[]): WidgetPlan['progress'] {
   if (items.length === 0) return { label: widgetText.noneToday, percent: 0 };
-  const loggedCount = items.filter(isLogged).length;
+  const loggedCount = items.filter(({ status }) => status === 'injected').length;
   return {
     label: widgetText.progress(loggedCount, items.length),
     percent: Math.round((100 * loggedCount) / items.length),

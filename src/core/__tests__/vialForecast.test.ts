@@ -98,10 +98,9 @@ describe('warnings', () => {
 describe('notices', () => {
   const getFireTimes = (changes) =>
     Object.fromEntries(
-      listVialNotices(buildSupply({ useBy: '2027-03-20' }, changes), TODAY).map((notice) => [
-        notice.kind,
-        notice.fireAt,
-      ]),
+      listVialNotices(buildSupply({ useBy: '2027-03-20' }, changes), `${TODAY}T08:00`).map(
+        (notice) => [notice.kind, notice.fireAt],
+      ),
     );
 
   test('fire at 10:00 before and on the use-by date, and ahead of the first uncovered dose', () => {

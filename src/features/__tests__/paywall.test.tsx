@@ -22,6 +22,16 @@ test('a purchase continues to the Library Picker', async () => {
   expect(screen).toHavePathname('/library');
 });
 
+test('a purchase continues to the editor of the compound that was chosen', async () => {
+  await renderTestApp({}, '/library');
+  await press('NAD+');
+
+  await press(/^Subscribe/);
+  await press('Continue');
+
+  expect(screen.getByRole('heading', { name: 'NAD+' })).toBeOnTheScreen();
+});
+
 test.each([
   ['fail', /didn’t go through/],
   ['pending', /waiting for approval/],

@@ -2,7 +2,15 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createTestApp } from '@/store/__tests__/createTestApp';
 
-import { advanceTimers, moveClock, press, relaunchApp, renderTestApp, showApp } from './renderApp';
+import {
+  advanceTimers,
+  enterText,
+  moveClock,
+  press,
+  relaunchApp,
+  renderTestApp,
+  showApp,
+} from './renderApp';
 
 describe('the countdown', () => {
   test.each([
@@ -164,6 +172,30 @@ describe('a notification', () => {
     await advanceTimers();
 
     expect(screen).toHavePathname('/');
+  });
+
+  test('keeps a note that is being typed in the Log sheet', async () => {
+    const { app, request } = await createAppWithFiredReminder();
+    await showApp(app);
+    await press('Log an extra or past dose');
+    enterText('Note', 'After the gym');
+
+    act(() => app.services.notifier.respond(request, 'open'));
+    await advanceTimers();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('After the gym');
+  });
+
+  test('whose Skip button is tapped over an unchanged Log sheet closes it and offers Undo', async () => {
+    const { app, request } = await createAppWithFiredReminder();
+    await showApp(app);
+    await press('Log an extra or past dose');
+
+    act(() => app.services.notifier.respond(request, 'skip'));
+    await advanceTimers();
+
+    expect(screen.queryByRole('button', { name: 'Save dose' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('about a vial that launches the app opens the vial', async () => {

@@ -18,6 +18,7 @@ import { usePlatformInputs } from '../forms/platformInputs';
 import { useForm } from '../forms/useForm';
 import { buildDiscardDialog } from '../forms/useLeaveGuard';
 import { ProtocolTile } from '../protocols/ProtocolTile';
+import { useCloseSheetForNotification } from '../shell/useNotificationNavigation';
 import { LogVialNote, LogVialWarning } from '../vials/LogVialNote';
 import { InjectionFields } from './InjectionFields';
 import { getDefaultItem, getLogFormDefaults, listLoggableItems } from './logSheetDefaults';
@@ -56,6 +57,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
   const form = useForm(defaults, (values) =>
     parseLogForm(values, { decimalSeparator, now: clock.getNow(), entry }),
   );
+  useCloseSheetForNotification(!form.isDirty);
   const isInjected = form.values.status === 'injected';
 
   function chooseItem(option: string): void {
@@ -74,7 +76,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
     return actions.logExtraDose(protocol.id, input);
   }
 
-  function save(): void {
+  function submitForm(): void {
     const input = form.submit();
     if (!input) return;
     const result = saveInput(input);
@@ -107,7 +109,7 @@ export function LogForm({ protocol, requestedItem }: LogFormProps): ReactNode {
         <Button
           size="large"
           label={entry ? sheetText.saveChanges : sheetText.saveDose}
-          onPress={save}
+          onPress={submitForm}
         />
       </Column>
     </Row>

@@ -9,6 +9,7 @@ import type { LogSheetRequest } from '@/store/appState';
 import { useActions, useAppState, useFormatter } from '@/store/hooks';
 
 import { ProtocolTile } from '../protocols/ProtocolTile';
+import { useCloseSheetForNotification } from '../shell/useNotificationNavigation';
 import { LogForm } from './LogForm';
 import { SheetHeader } from './SheetHeader';
 
@@ -27,6 +28,7 @@ export function LogSheet({ request }: { request: LogSheetRequest }): ReactNode {
   const onlyChoice = !isSubjectGiven && choices.length === 1 ? choices[0] : undefined;
   const protocol =
     protocols.find(({ id }) => id === (item?.protocolId ?? request.protocolId)) ?? onlyChoice;
+  useCloseSheetForNotification(protocol === undefined);
   if (protocol) return <LogForm protocol={protocol} requestedItem={item ?? null} />;
 
   return (

@@ -32,11 +32,11 @@ export function WholeNumberDialog({
   const form = useForm({ value: String(value ?? '') }, (values) =>
     parseWholeNumber(values.value, range),
   );
-  function save(): void {
+  function submitForm(): void {
     const newValue = form.submit();
     if (newValue !== null && onSave(newValue).isOk) onClose();
   }
-  const saveAction = { label: text.common.save, onPress: save };
+  const saveAction = { label: text.common.save, onPress: submitForm };
   return (
     <Dialog
       {...dialogProps}
@@ -51,7 +51,7 @@ export function WholeNumberDialog({
         variant="heading"
         autoFocus
         selectTextOnFocus
-        onSubmitEditing={save}
+        onSubmitEditing={submitForm}
       />
     </Dialog>
   );

@@ -23,12 +23,12 @@ export function useLeaveGuard(
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    const leave = (): void => {
+    const leaveScreen = (): void => {
       setDialog(null);
       navigation.dispatch(data.action);
     };
-    if (isSavedRef.current) leave();
-    else setDialog(buildDiscardDialog(leave, () => setDialog(null)));
+    if (isSavedRef.current) leaveScreen();
+    else setDialog(buildDiscardDialog(leaveScreen, () => setDialog(null)));
   });
 
   return () => {

@@ -16,7 +16,7 @@ interface Pages {
   limit: number;
 }
 
-/** Reads entries a page at a time. After a write it reads again as far as it had come. */
+/** Reads entries a page at a time. After a write it reloads the same number of entries. */
 export function useEntryPages(filter: EntryFilter): { entries: DoseItem[]; loadMore(): void } {
   const queries = useFocusedQueries();
   const filterKey = JSON.stringify(filter);

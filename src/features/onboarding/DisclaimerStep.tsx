@@ -16,7 +16,7 @@ import { AppMark } from './AppMark';
 export function DisclaimerStep(): ReactNode {
   const { updatePreferences } = useActions();
   const { onboarding, legal, common } = text;
-  const accept = (): unknown => updatePreferences({ disclaimerAccepted: true });
+  const acceptDisclaimer = (): unknown => updatePreferences({ disclaimerAccepted: true });
   return (
     <Screen
       hero={
@@ -26,7 +26,7 @@ export function DisclaimerStep(): ReactNode {
           subtitle={onboarding.tagline}
         />
       }
-      footer={<Button size="large" label={onboarding.accept} onPress={accept} />}
+      footer={<Button size="large" label={onboarding.accept} onPress={acceptDisclaimer} />}
     >
       <ListCard>
         <ItemRow

@@ -50,8 +50,8 @@ function ReminderPreview(): ReactNode {
 
 export function RemindersStep(): ReactNode {
   const { requestNotificationPermission, updatePreferences } = useActions();
-  const finish = (): unknown => updatePreferences({ onboardingCompleted: true });
-  const enable = (): unknown => requestNotificationPermission().then(finish);
+  const finishOnboarding = (): unknown => updatePreferences({ onboardingCompleted: true });
+  const enableReminders = (): unknown => requestNotificationPermission().then(finishOnboarding);
   return (
     <Screen
       hero={
@@ -67,8 +67,8 @@ export function RemindersStep(): ReactNode {
       }
       footer={
         <>
-          <Button size="large" label={onboarding.enable} onPress={enable} />
-          <Button variant="quiet" label={onboarding.later} onPress={finish} />
+          <Button size="large" label={onboarding.enable} onPress={enableReminders} />
+          <Button variant="quiet" label={onboarding.later} onPress={finishOnboarding} />
         </>
       }
     >

@@ -52,7 +52,12 @@ function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | null }): ReactN
 
 export function PaywallScreen(): ReactNode {
   const actions = useActions();
-  const { reason = 'general', next, resumeProtocolId } = useLocalSearchParams<PaywallParams>();
+  const {
+    reason = 'general',
+    next,
+    resumeProtocolId,
+    ...nextParams
+  } = useLocalSearchParams<PaywallParams>();
   const isPro = useIsPro();
   const [wasPro] = useState(isPro);
   const isPurchasing = useAppState((state) => state.isPurchasing);
@@ -71,7 +76,7 @@ export function PaywallScreen(): ReactNode {
   function continueAfterPurchase(): void {
     if (resumeProtocolId) actions.resumeProtocol(resumeProtocolId);
     // A link can set `next`, so only a route of this app is followed.
-    if (next && /^\/\w/.test(next)) router.replace(next);
+    if (next && /^\/\w/.test(next)) router.replace({ pathname: next, params: nextParams });
     else navigateBack();
   }
 

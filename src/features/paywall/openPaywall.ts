@@ -4,7 +4,10 @@ import type { text } from '@/i18n/text';
 
 export type PaywallParams = {
   reason: keyof typeof text.paywall.reasons;
-  /** The route that takes the Paywall's place after a purchase. Without it, the Paywall closes. */
+  /**
+   * The path that replaces the Paywall after a purchase, and receives any other parameters.
+   * Without it, the Paywall closes.
+   */
   next?: string;
   /** The protocol to resume after a purchase. */
   resumeProtocolId?: string;

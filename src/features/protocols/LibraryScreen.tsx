@@ -13,7 +13,7 @@ import { TextField } from '@/design/TextField';
 import { text } from '@/i18n/text';
 
 import { useFocusedQueries } from '../shell/useFocusedQueries';
-import { getNewProtocolHref, useAddPeptide } from './useAddPeptide';
+import { useAddPeptide } from './useAddPeptide';
 
 const libraryText = text.protocols.library;
 
@@ -70,7 +70,7 @@ export function LibraryScreen(): ReactNode {
           title={libraryText.custom}
           subtitle={draftName ? libraryText.addCustom(draftName) : libraryText.customHint}
           hasChevron
-          onPress={() => addPeptide(getNewProtocolHref({ draftName }))}
+          onPress={() => addPeptide({ draftName })}
         />
       </ListCard>
       {sections.map(({ title, names }) => (
@@ -83,7 +83,7 @@ export function LibraryScreen(): ReactNode {
                 title={name}
                 titleVariant="body"
                 hasChevron
-                onPress={() => addPeptide(getNewProtocolHref({ name }))}
+                onPress={() => addPeptide({ name })}
               />
             ))}
           </ListCard>

@@ -9,16 +9,18 @@ export function useCanAddProtocol(): boolean {
   return useAppState((state) => canAddProtocol(state.protocols, state.settings.proActive));
 }
 
-/** Returns a function that opens `href`, by way of the Paywall when the free limit is reached. */
-export function useAddPeptide(): (href?: string) => void {
-  const canAdd = useCanAddProtocol();
-  return (href = '/library') => {
-    if (canAdd) router.push(href);
-    else openPaywall({ reason: 'add', next: href });
-  };
-}
+/** With `draftName`, the editor asks for a custom peptide's name and starts from that text. */
+type EditorParams = { name: string } | { draftName: string };
 
-/** Without `name`, the editor asks for a custom peptide's name and starts from `draftName`. */
-export function getNewProtocolHref(params: { name: string } | { draftName: string }): string {
-  return `/protocols/new?${new URLSearchParams(params).toString()}`;
+/**
+ * Returns a function that opens the editor with `params`, or the Library Picker without them, by
+ * way of the Paywall when the free limit is reached.
+ */
+export function useAddPeptide(): (params?: EditorParams) => void {
+  const canAdd = useCanAddProtocol();
+  return (params) => {
+    const pathname = params ? '/protocols/new' : '/library';
+    if (canAdd) router.push({ pathname, params });
+    else openPaywall({ reason: 'add', next: pathname, ...params });
+  };
 }

@@ -11,7 +11,7 @@ export function DeleteAllButton(): ReactNode {
   const { deleteAllData } = useActions();
   const [step, setStep] = useState<'first' | 'final' | null>(null);
 
-  function confirm(): void {
+  function confirmStep(): void {
     setStep(step === 'first' ? 'final' : null);
     if (step === 'final') void deleteAllData();
   }
@@ -28,7 +28,7 @@ export function DeleteAllButton(): ReactNode {
         <Dialog
           title={deleteText[step].title}
           message={deleteText[step].message}
-          actions={[{ label: deleteText[step].confirm, variant: 'danger', onPress: confirm }]}
+          actions={[{ label: deleteText[step].confirm, variant: 'danger', onPress: confirmStep }]}
           dismissLabel={deleteText.cancel}
           onDismiss={() => setStep(null)}
         />

@@ -16,7 +16,7 @@ export function ProSection(): ReactNode {
   const isPro = useIsPro();
   const isPurchasing = useAppState((state) => state.isPurchasing);
 
-  async function restore(): Promise<void> {
+  async function restorePro(): Promise<void> {
     const outcome = await restorePurchases();
     if (outcome === 'unlocked') showToast({ tone: 'success', message: proText.restored });
     if (outcome === 'nothingToRestore' || outcome === 'restoreFailed') {
@@ -38,7 +38,7 @@ export function ProSection(): ReactNode {
         {...linkProps}
         title={text.paywall.restore}
         trailing={isPurchasing && <ActivityIndicator aria-label={text.paywall.waiting} />}
-        onPress={restore}
+        onPress={restorePro}
       />
       {isPro && (
         <ItemRow {...linkProps} title={proText.manage} onPress={openSubscriptionManagement} />

@@ -3,10 +3,19 @@ import { useEffect } from 'react';
 
 import { useActions, useAppState } from '@/store/hooks';
 
-/** Shows what a tapped notification points to. */
+/** Closes the Log sheet for a tapped notification, unless that would discard changes. */
+export function useCloseSheetForNotification(canClose: boolean): void {
+  const { closeLogSheet } = useActions();
+  const hasTarget = useAppState((state) => state.navigationTarget !== null);
+  useEffect(() => {
+    if (hasTarget && canClose) closeLogSheet();
+  }, [hasTarget, canClose, closeLogSheet]);
+}
+
+/** Shows what a tapped notification points to, once the Log sheet is closed. */
 export function useNotificationNavigation(): void {
   const { clearNavigationTarget, openLogSheet } = useActions();
-  const target = useAppState((state) => state.navigationTarget);
+  const target = useAppState((state) => (state.logSheet ? null : state.navigationTarget));
   useEffect(() => {
     if (!target) return;
     clearNavigationTarget();

@@ -1,5 +1,5 @@
 import { toDate } from '@/core/calendar';
-import { ON_TIME_MINUTES } from '@/core/doseItem';
+import { isOverdue } from '@/core/doseItem';
 import type { DoseItem, ProtocolOverview, ScheduledItem } from '@/core/model';
 import { countMinutesUntil, type Moment } from '@/core/moment';
 import { listDueItems, listNextDueItems } from '@/core/protocol';
@@ -45,11 +45,10 @@ export function describeCountdown(
   const [dueItem] = dueItems;
   const [nextItem] = items;
   if (dueItem) {
-    const minutesLate = -countMinutesUntil(dueItem.scheduledAt, now);
-    const isOverdue = minutesLate > ON_TIME_MINUTES;
+    const minutesUntilDue = countMinutesUntil(dueItem.scheduledAt, now);
     return {
-      label: isOverdue ? todayText.overdueBy : todayText.scheduledDose,
-      headline: isOverdue ? formatDuration(minutesLate) : todayText.dueNow,
+      label: isOverdue(minutesUntilDue) ? todayText.overdueBy : todayText.scheduledDose,
+      headline: isOverdue(minutesUntilDue) ? formatDuration(-minutesUntilDue) : todayText.dueNow,
       detail: joinDetails(
         describeItem(dueItem),
         dueItems.length > 1 && todayText.moreDue(dueItems.length - 1),

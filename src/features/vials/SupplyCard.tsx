@@ -19,7 +19,7 @@ export function SupplyCard({ protocol }: { protocol: ProtocolOverview }): ReactN
   const lastCoveredAt = getSupplyCoverage(protocol, useToday())?.lastCoveredAt;
   const [editedField, setEditedField] = useState<'unopened' | 'leadDays' | null>(null);
   const { id, unopenedVialCount, supplyLeadDays } = protocol;
-  const close = (): void => setEditedField(null);
+  const closeDialog = (): void => setEditedField(null);
 
   return (
     <>
@@ -49,7 +49,7 @@ export function SupplyCard({ protocol }: { protocol: ProtocolOverview }): ReactN
           value={unopenedVialCount}
           range={UNOPENED_VIALS_RANGE}
           onSave={(count) => updateSupply(id, { unopenedVialCount: count })}
-          onClose={close}
+          onClose={closeDialog}
         />
       )}
       {editedField === 'leadDays' && (
@@ -62,10 +62,10 @@ export function SupplyCard({ protocol }: { protocol: ProtocolOverview }): ReactN
           secondaryAction={{
             label: supplyText.turnOff,
             variant: 'tonal',
-            onPress: () => updateSupply(id, { supplyLeadDays: null }).isOk && close(),
+            onPress: () => updateSupply(id, { supplyLeadDays: null }).isOk && closeDialog(),
           }}
           onSave={(dayCount) => updateSupply(id, { supplyLeadDays: dayCount })}
-          onClose={close}
+          onClose={closeDialog}
         />
       )}
     </>

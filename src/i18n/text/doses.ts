@@ -36,6 +36,7 @@ export const doseText = {
     skipped: 'Dose skipped',
     updated: 'Entry updated',
     deleted: 'Entry deleted',
+    courseReopened: (name: string): string => `${name} is no longer finished.`,
     courseFinished: (name: string): string => `That completes your ${name} schedule.`,
   },
   sheet: {

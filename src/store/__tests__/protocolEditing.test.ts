@@ -175,3 +175,49 @@ describe('deleting a protocol', () => {
     expect(await app.listNotifications()).toEqual([]);
   });
 });
+
+test('a new time replaces the nearest dose of today, and Save asks about the other', async () => {
+  const app = await createTestApp({
+    now: '2027-03-01T06:00',
+    protocol: { timesOfDay: ['08:00', '20:00'] },
+  });
+
+  const question = app.editProtocol({ timesOfDay: ['20:30'] });
+
+  expect(question).toEqual({ kind: 'keepTodayDoses', times: ['2027-03-01T08:00'] });
+});
+
+describe('moving a logged Monday dose to Tuesdays', () => {
+  async function createLoggedWeeklyApp(changes = {}) {
+    const app = await createTestApp({
+      protocol: { scheduleType: 'weekdays', weekdays: [1], ...changes },
+    });
+    app.logNextDose();
+    return app;
+  }
+
+  test('asks about the first dose while the protocol is paused', async () => {
+    const app = await createLoggedWeeklyApp();
+    app.pauseProtocol();
+
+    expect(app.editProtocol({ weekdays: [2] })).toMatchObject({ kind: 'firstDoseTooSoon' });
+  });
+
+  test('asks about the first dose when the edit reopens the protocol', async () => {
+    const app = await createLoggedWeeklyApp({ finishAfterCount: 1 });
+
+    const question = app.editProtocol({ weekdays: [2], finishAfterCount: 2 });
+
+    expect(question).toMatchObject({ kind: 'firstDoseTooSoon' });
+  });
+
+  test('keeps a declined first dose out after a pause and a resume', async () => {
+    const app = await createLoggedWeeklyApp();
+    app.editProtocol({ weekdays: [2] }, { skipsFirstDose: true });
+
+    app.pauseProtocol();
+    app.resumeProtocol();
+
+    expect(app.listPendingTimes()[0]).toBe('2027-03-09T08:00');
+  });
+});

@@ -143,3 +143,31 @@ test('deleting a log does not reopen a manually finished protocol', async () => 
 
   expect(app.getProtocol().state).toBe('finished');
 });
+
+test('deleting the finishing log restores the dose that was due', async () => {
+  const app = await createTestApp({ protocol: { finishAfterCount: 1 } });
+  await app.moveClockTo('2027-03-01T08:30');
+
+  app.deleteLog(app.logExtraDose());
+
+  expect(app.listPendingTimes()[0]).toBe('2027-03-01T08:00');
+});
+
+test('the toast says when a deletion reopens a protocol', async () => {
+  const app = await createTestApp({ protocol: { finishAfterCount: 1 } });
+
+  app.deleteLog(app.logNextDose());
+
+  expect(app.state.toast.detail).toBe('BPC-157 is no longer finished.');
+});
+
+test('deleting an earlier log leaves a finished protocol finished', async () => {
+  const app = await createTestApp({ protocol: { finishAfterCount: 2 } });
+  const firstLogId = app.logNextDose();
+  await app.moveClockTo('2027-03-02T08:00');
+  app.logNextDose();
+
+  app.deleteLog(firstLogId);
+
+  expect(app.getProtocol().state).toBe('finished');
+});

@@ -200,3 +200,33 @@ test('the toast after the last dose offers a new vial', async () => {
 
   expect(app.state.toast.newVialProtocolId).toBe(app.getProtocol().id);
 });
+
+test('a supply notice that an extra dose moves into the past fires at the next 10:00', async () => {
+  const app = await createTestApp({ now: '2027-03-01T12:00', vial: { totalDoses: 8 } });
+
+  app.logExtraDose();
+
+  const notice = (await app.listNotifications()).find(({ id }) => id.includes('supplyEnding'));
+  expect(app.getFireTime(notice)).toBe('2027-03-02T10:00');
+});
+
+test('the switch counts a log against a vial that was discarded that day', async () => {
+  const app = await createTestApp({ vial: { totalDoses: 10 } });
+  const vialId = app.getOpenVial().id;
+  app.actions.discardVial(vialId);
+
+  app.saveInjection(app.getNextDoseId(), { usesVial: true });
+
+  expect(app.getVial(vialId).dosesRemaining).toBe(9);
+});
+
+test('correcting an opened date extends the vial before it', async () => {
+  const app = await createTestApp({ vial: { totalDoses: 10 } });
+  const firstVialId = app.getOpenVial().id;
+  await app.moveClockTo('2027-03-10T08:00');
+  app.actions.updateVial(app.startVial({ openedAt: '2027-03-05' }), { openedAt: '2027-03-10' });
+
+  const doseItemId = app.logExtraDose({ loggedAt: '2027-03-07T08:00' });
+
+  expect(app.getItem(doseItemId).vialId).toBe(firstVialId);
+});

@@ -19,6 +19,14 @@ test('a log is published to the widget', async () => {
   });
 });
 
+test('a skipped dose does not count as logged', async () => {
+  const app = await createTestApp();
+
+  app.skipNextDose();
+
+  expect((await getTimeline(app))[0].content.progress.label).toBe('0 of 1 logged');
+});
+
 test('a dose that was skipped ahead of time never becomes due', async () => {
   const app = await createTestApp();
   app.logNextDose();

@@ -45,6 +45,19 @@ function getRecordedToast(item: DoseItem | null, logbook: LogbookState): Success
 
 export function createDoseActions({ store, runCommand }: Runtime): DoseActions {
   const recordOptions = { getToast: getRecordedToast };
+
+  /** Called while the store still holds the state before the command. */
+  function getChangedToast(message: string, logbook: LogbookState): SuccessToast {
+    const finishedProtocols = store
+      .getState()
+      .protocols.filter(({ state }) => state === 'finished');
+    const reopened = logbook.protocols.find(
+      ({ id, state }) =>
+        state !== 'finished' && finishedProtocols.some((before) => before.id === id),
+    );
+    return { message, detail: reopened && toasts.courseReopened(reopened.name), canUndo: true };
+  }
+
   return {
     logDose: (doseItemId) => runCommand((context) => logDose(context, doseItemId), recordOptions),
     skipDose: (doseItemId) => runCommand((context) => skipDose(context, doseItemId), recordOptions),
@@ -54,11 +67,12 @@ export function createDoseActions({ store, runCommand }: Runtime): DoseActions {
       runCommand((context) => saveEntry(context, item.id, input), {
         getToast: isAwaitingLog(item)
           ? getRecordedToast
-          : () => ({ message: toasts.updated, canUndo: true }),
+          : (_item, logbook) => getChangedToast(toasts.updated, logbook),
       }),
     deleteEntry: (doseItemId) =>
       runCommand((context) => deleteEntry(context, doseItemId), {
-        getToast: (isDeleted) => (isDeleted ? { message: toasts.deleted, canUndo: true } : null),
+        getToast: (isDeleted, logbook) =>
+          isDeleted ? getChangedToast(toasts.deleted, logbook) : null,
       }),
     handleNotificationResponse(response) {
       const result = runCommand((context) => applyNotificationResponse(context, response), {

@@ -10,7 +10,7 @@ import { text } from '@/i18n/text';
 import { useActions, useAppState } from '@/store/hooks';
 
 import { openPaywall } from '../../paywall/openPaywall';
-import { getNewProtocolHref, useAddPeptide } from '../useAddPeptide';
+import { useAddPeptide } from '../useAddPeptide';
 
 const detailText = text.protocols.detail;
 
@@ -23,15 +23,15 @@ export function ProtocolActions({ protocol }: { protocol: ProtocolOverview }): R
   const [confirmation, setConfirmation] = useState<'finish' | 'delete' | null>(null);
   const { id, name, state, entryCount } = protocol;
 
-  function resume(): void {
+  function resumeProtocol(): void {
     if (canResume) actions.resumeProtocol(id);
     else openPaywall({ reason: 'resume', resumeProtocolId: id });
   }
-  function finish(): void {
+  function finishProtocol(): void {
     setConfirmation(null);
     actions.finishProtocol(id);
   }
-  function remove(): void {
+  function deleteProtocol(): void {
     setConfirmation(null);
     if (actions.deleteProtocol(id).isOk) navigateBack();
   }
@@ -47,29 +47,29 @@ export function ProtocolActions({ protocol }: { protocol: ProtocolOverview }): R
       finishButton,
     ],
     paused: [
-      { label: detailText.resume, icon: 'play', variant: 'primary', onPress: resume },
+      { label: detailText.resume, icon: 'play', variant: 'primary', onPress: resumeProtocol },
       finishButton,
     ],
     finished: [
       {
         label: detailText.startAgain,
         icon: 'rotateCcw',
-        onPress: () => addPeptide(getNewProtocolHref({ name })),
+        onPress: () => addPeptide({ name }),
       },
     ],
   };
   const deleteActions: ButtonProps[] = [
-    { label: text.common.delete, variant: 'danger', onPress: remove },
+    { label: text.common.delete, variant: 'danger', onPress: deleteProtocol },
   ];
   const finishInstead: ButtonProps[] =
     state !== 'finished' && entryCount > 0
-      ? [{ label: detailText.finishInstead, variant: 'tonal', onPress: finish }]
+      ? [{ label: detailText.finishInstead, variant: 'tonal', onPress: finishProtocol }]
       : [];
   const dialogs = {
     finish: {
       title: detailText.finishTitle(name),
       message: detailText.finishMessage,
-      actions: [{ label: detailText.finish, onPress: finish }],
+      actions: [{ label: detailText.finish, onPress: finishProtocol }],
     },
     delete: {
       title: detailText.deleteTitle(name),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toDate } from '@/core/calendar';
-import { ON_TIME_MINUTES } from '@/core/doseItem';
+import { isOverdue } from '@/core/doseItem';
 import type { ProtocolOverview, ScheduledItem } from '@/core/model';
 import { countMinutesUntil } from '@/core/moment';
 import { getNextDueItem, listDueItems } from '@/core/protocol';
@@ -24,7 +24,7 @@ const detailText = text.protocols.detail;
 
 function describeTiming(minutesUntilDue: number): string {
   if (minutesUntilDue > 0) return detailText.nextDue(formatDuration(minutesUntilDue));
-  if (-minutesUntilDue <= ON_TIME_MINUTES) return text.today.dueNow;
+  if (!isOverdue(minutesUntilDue)) return text.today.dueNow;
   return `${text.today.overdueBy} ${formatDuration(-minutesUntilDue)}`;
 }
 

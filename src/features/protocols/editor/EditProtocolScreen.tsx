@@ -31,26 +31,26 @@ function EditProtocol({ protocol }: { protocol: ProtocolOverview }): ReactNode {
   });
 
   function finishEditing({ settings }: ProtocolInput, controls: EditorControls): void {
-    const leave = (): void => {
+    const leaveEditor = (): void => {
       controls.setDialog(null);
       navigateBack();
     };
     controls.markSaved();
     const vial = protocol.openVial;
-    if (!isPro || !vial || isSameDose(protocol, settings)) return leave();
+    if (!isPro || !vial || isSameDose(protocol, settings)) return leaveEditor();
     controls.setDialog(
       buildRecountDialog({
         vial,
         oldDose: protocol,
         newDose: settings,
         formatter,
-        onAccept: (counts) => actions.updateVial(vial.id, counts).isOk && leave(),
-        onDecline: leave,
+        onAccept: (counts) => actions.updateVial(vial.id, counts).isOk && leaveEditor(),
+        onDecline: leaveEditor,
       }),
     );
   }
 
-  function save(
+  function saveProtocol(
     input: ProtocolInput,
     controls: EditorControls,
     answers: ScheduleChangeAnswers = {},
@@ -62,13 +62,13 @@ function EditProtocol({ protocol }: { protocol: ProtocolOverview }): ReactNode {
       buildScheduleChangeDialog(
         result.value,
         formatter,
-        (answer) => save(input, controls, { ...answers, ...answer }),
+        (answer) => saveProtocol(input, controls, { ...answers, ...answer }),
         () => controls.setDialog(null),
       ),
     );
   }
 
-  return <ProtocolEditor {...initial} protocol={protocol} onSave={save} />;
+  return <ProtocolEditor {...initial} protocol={protocol} onSave={saveProtocol} />;
 }
 
 export function EditProtocolScreen(): ReactNode {

@@ -24,7 +24,7 @@ export function NewProtocolScreen(): ReactNode {
     };
   });
 
-  function save(input: ProtocolInput, { markSaved }: EditorControls): void {
+  function saveProtocol(input: ProtocolInput, { markSaved }: EditorControls): void {
     if (!canAdd) return openPaywall({ reason: 'add' });
     if (!actions.createProtocol(input).isOk) return;
     markSaved();
@@ -32,5 +32,5 @@ export function NewProtocolScreen(): ReactNode {
     else router.replace('/');
   }
 
-  return <ProtocolEditor {...initial} protocol={null} onSave={save} />;
+  return <ProtocolEditor {...initial} protocol={null} onSave={saveProtocol} />;
 }

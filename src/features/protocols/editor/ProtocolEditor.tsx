@@ -55,7 +55,7 @@ export function ProtocolEditor({
   const markSaved = useLeaveGuard(form.isDirty, setDialog);
   const { values, errors, update } = form;
 
-  function save(): void {
+  function submitForm(): void {
     const input = form.submit();
     if (input) onSave(input, { setDialog, markSaved });
   }
@@ -68,7 +68,7 @@ export function ProtocolEditor({
       footer={
         <>
           <DosePreview values={values} protocol={protocol} />
-          <Button size="large" label={text.common.save} onPress={save} />
+          <Button size="large" label={text.common.save} onPress={submitForm} />
         </>
       }
     >

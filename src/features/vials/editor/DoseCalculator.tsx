@@ -24,7 +24,7 @@ export function DoseCalculator({ dose, onResult }: DoseCalculatorProps): ReactNo
   const [input, setInput] = useState({ amount: '', unit: isMass ? 'mg' : dose.doseUnit });
   const doseText = formatter.formatDose(dose.doseAmount, dose.doseUnit);
 
-  function calculate({ amount, unit }: typeof input): {
+  function calculateCount({ amount, unit }: typeof input): {
     count: number | null;
     hint?: string;
     error?: string;
@@ -44,14 +44,14 @@ export function DoseCalculator({ dose, onResult }: DoseCalculatorProps): ReactNo
     return { count: null, error };
   }
 
-  function update(changes: Partial<typeof input>): void {
+  function updateInput(changes: Partial<typeof input>): void {
     const newInput = { ...input, ...changes };
     setInput(newInput);
-    const { count } = calculate(newInput);
+    const { count } = calculateCount(newInput);
     if (count !== null) onResult(count);
   }
 
-  const { hint, error } = calculate(input);
+  const { hint, error } = calculateCount(input);
   return (
     <>
       {isMass && (
@@ -59,7 +59,7 @@ export function DoseCalculator({ dose, onResult }: DoseCalculatorProps): ReactNo
           label={editorText.vialUnit}
           options={MASS_UNITS}
           value={input.unit}
-          onChange={(unit) => update({ unit })}
+          onChange={(unit) => updateInput({ unit })}
         />
       )}
       <TextField
@@ -71,7 +71,7 @@ export function DoseCalculator({ dose, onResult }: DoseCalculatorProps): ReactNo
         value={input.amount}
         hint={hint}
         error={error}
-        onChangeText={(amount) => update({ amount })}
+        onChangeText={(amount) => updateInput({ amount })}
       />
     </>
   );

@@ -50,7 +50,7 @@ export function VialEditor({ protocol, vial }: VialEditorProps): ReactNode {
     return updateVial(vialId, isCountChanged ? { ...details, dosesRemaining } : details).isOk;
   }
 
-  function save(): void {
+  function saveVial(): void {
     const details = form.submit();
     if (!details) return;
     const isSaved = vial
@@ -72,7 +72,11 @@ export function VialEditor({ protocol, vial }: VialEditorProps): ReactNode {
               {editorText.replaces(replacedVial.dosesRemaining)}
             </Caption>
           )}
-          <Button size="large" label={vial ? text.common.save : editorText.start} onPress={save} />
+          <Button
+            size="large"
+            label={vial ? text.common.save : editorText.start}
+            onPress={saveVial}
+          />
         </>
       }
     >

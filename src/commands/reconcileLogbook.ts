@@ -23,7 +23,7 @@ function reopenFutureMissedItems({ db, rows, now }: CommandContext, protocols: P
 }
 
 /** Brings the stored data up to `context.now`. Idempotent. */
-export function reconcile(context: CommandContext): void {
+export function reconcileLogbook(context: CommandContext): void {
   const { db, rows, now } = context;
 
   const settings = getSettings(db);
