@@ -1,6 +1,6 @@
 import { addMinutes, type LocalDateTime } from '@/core/calendar';
 import { createDoseItem, hasMissedDeadline, markMissed } from '@/core/doseItem';
-import { planGeneration } from '@/core/generation';
+import { hasOccurrenceToGenerate, planGeneration } from '@/core/generation';
 import type { Protocol, ScheduledItem } from '@/core/model';
 import { listOccurrences } from '@/core/schedule';
 import {
@@ -17,11 +17,13 @@ export function generateItems(context: CommandContext, protocol: Protocol): void
   if (protocol.state !== 'active') return;
   const { db, rows, now, createId } = context;
 
+  const hasFuturePendingItem = hasPendingItemAfter(db, protocol.id, now.dateTime);
+  // Most commands find nothing to generate, and need not read the occupied times.
+  if (hasFuturePendingItem && !hasOccurrenceToGenerate(protocol, now.dateTime)) return;
+
   const occupiedItems = listScheduledItemsFrom(db, protocol.id, protocol.generatedUntil);
-  const existing = {
-    hasFuturePendingItem: hasPendingItemAfter(db, protocol.id, now.dateTime),
-    occupiedTimes: new Set(occupiedItems.map((item) => item.scheduledAt)),
-  };
+  const occupiedTimes = new Set(occupiedItems.map((item) => item.scheduledAt));
+  const existing = { hasFuturePendingItem, occupiedTimes };
   const { newTimes, generatedUntil } = planGeneration(protocol, existing, now.dateTime);
 
   const newItems = newTimes.map((scheduledAt) => {

@@ -1,13 +1,21 @@
 import { addMinutes, MINUTES_PER_DAY, type LocalDateTime } from './calendar';
 import { ON_TIME_MINUTES } from './doseItem';
 import type { Protocol } from './model';
-import { iterateOccurrences } from './schedule';
+import { iterateOccurrences, listOccurrences } from './schedule';
 
 const GENERATION_DAYS = 14;
 
 /** The earliest time that a new or edited schedule generates. */
 export function getGenerationStart(now: LocalDateTime): LocalDateTime {
   return addMinutes(now, -ON_TIME_MINUTES);
+}
+
+function getHorizon(now: LocalDateTime): LocalDateTime {
+  return addMinutes(now, GENERATION_DAYS * MINUTES_PER_DAY);
+}
+
+export function hasOccurrenceToGenerate(protocol: Protocol, now: LocalDateTime): boolean {
+  return listOccurrences(protocol, protocol.generatedUntil, getHorizon(now)).length > 0;
 }
 
 export interface GenerationPlan {
@@ -24,7 +32,7 @@ export function planGeneration(
   existing: { hasFuturePendingItem: boolean; occupiedTimes: ReadonlySet<LocalDateTime> },
   now: LocalDateTime,
 ): GenerationPlan {
-  const horizon = addMinutes(now, GENERATION_DAYS * MINUTES_PER_DAY);
+  const horizon = getHorizon(now);
   const newTimes: LocalDateTime[] = [];
   let { generatedUntil } = protocol;
   let hasNextDose = existing.hasFuturePendingItem;
