@@ -72,7 +72,7 @@ export function VialArt({ level, tint, height, isLight }: VialArtProps): ReactNo
 export function VialTrio({ isOnHeader }: { isOnHeader?: boolean }): ReactNode {
   const theme = useTheme();
   const accents = isOnHeader ? darkAccents : theme.accents;
-  const height = isOnHeader ? 108 : 132;
+  const height = isOnHeader ? 80 : 132;
   return (
     <Row align="flex-end">
       <VialArt level={0.25} tint={accents.teal} height={height * 0.7} isLight={isOnHeader} />
